@@ -1,6 +1,11 @@
 export const SPORTS = ['nfl', 'nba'] as const;
 export type Sport = (typeof SPORTS)[number];
 
+/** Every team, player and game id begins with its sport. */
+export function sportOfId(id: string): Sport | undefined {
+  return SPORTS.find((sport) => id.startsWith(`${sport}-`));
+}
+
 /** The positions that defenses are ranked against. */
 export const POSITIONS = {
   nfl: ['QB', 'RB', 'WR', 'TE'],

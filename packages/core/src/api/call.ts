@@ -20,7 +20,9 @@ type PartsOf<C> = keyof C & (typeof CALL_PARTS)[number];
 /** What a client sends. */
 export type RequestOf<C extends Call> = { [Part in PartsOf<C>]: z.input<C[Part]> };
 /** What the server gets, once validated. */
-export type InputOf<C extends Call> = { [Part in PartsOf<C>]: z.output<C[Part]> };
+export type ParamsOf<C extends Call> = z.output<C['params']>;
+export type QueryOf<C extends Call> = z.output<C['query']>;
+export type BodyOf<C extends Call> = z.output<C['body']>;
 export type ResponseOf<C extends Call> = z.output<C['response']>;
 
 /** Every refusal's code, with its HTTP status. */

@@ -1,4 +1,5 @@
 import { compareKeys, groupBy, remember } from '../collections.ts';
+import { teamById } from '../teams/teams.ts';
 import { Availability } from './availability.ts';
 import type { Game } from './game.ts';
 import { STATUS_OF, type Appearance, type Listing, type Player, type Status } from './player.ts';
@@ -48,7 +49,17 @@ export class League {
   }
 
   player(id: string): Player | undefined {
-    return this.byId.get(id);
+    const player = this.byId.get(id);
+    return player?.mergedInto ? this.player(player.mergedInto) : player;
+  }
+
+  /** The present id of a team, or of a player who may since have been merged. */
+  subjectId(id: string): string {
+    return this.player(id)?.id ?? id;
+  }
+
+  subjectName(id: string): string {
+    return (this.player(id) ?? teamById(id)).name;
   }
 
   /** The team in his newest roster, injury or box-score row. */

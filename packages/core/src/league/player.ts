@@ -8,6 +8,8 @@ export interface Player {
   position: string | null;
   /** His team in an undated list of players. Used only while no dated row places him. */
   listedTeamId: string | null;
+  /** Set where he proved to be another player, to whom his id now leads. */
+  mergedInto: string | null;
 }
 
 /** A player's row in one game's box score. */

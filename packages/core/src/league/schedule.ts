@@ -42,6 +42,13 @@ export class Schedule {
     return this.byId.get(id);
   }
 
+  /** For an id that was stored with a pick: a game is never deleted. */
+  knownGame(id: string): Game {
+    const game = this.game(id);
+    if (!game) throw new Error(`No game has the id ${id}.`);
+    return game;
+  }
+
   /** The game, if its result counts. */
   result(id: string): Game | undefined {
     const game = this.game(id);

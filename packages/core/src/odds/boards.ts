@@ -32,3 +32,14 @@ export function standingBoards(boards: readonly Board[], startAt: number, at: nu
     return firstOfEach(rivals, ({ book }) => book).filter(({ updatedAt }) => updatedAt >= oldest);
   });
 }
+
+/** One entry for each line, the lowest first. Where an outcome is listed twice, the higher price stands. */
+export function mergeLines(lines: readonly PricedLine[]): PricedLine[] {
+  const higher = (a: number | null, b: number | null) => (a === null || (b ?? a) > a ? b : a);
+  const merged = new Map<number, PricedLine>();
+  for (const [line, over, under] of lines) {
+    const [, heldOver = null, heldUnder = null] = merged.get(line) ?? [];
+    merged.set(line, [line, higher(heldOver, over), higher(heldUnder, under)]);
+  }
+  return [...merged.values()].sort(([a], [b]) => a - b);
+}

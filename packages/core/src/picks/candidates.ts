@@ -6,7 +6,6 @@ import { mainLine } from '../odds/main-line.ts';
 import type { GameQuotes, Quote } from '../odds/quotes.ts';
 import type { LogEntry } from '../samples/log.ts';
 import { eligibleGames, historyOf, type History } from '../samples/sample.ts';
-import { isTeamId, teamById } from '../teams/teams.ts';
 
 /** One side of a main line, with its best price and the history to hold against it. */
 export interface Candidate extends Outcome {
@@ -15,10 +14,6 @@ export interface Candidate extends Outcome {
   price: Price;
   quotes: readonly Quote[];
   history: History;
-}
-
-export function subjectName(league: League, subjectId: string): string | undefined {
-  return isTeamId(subjectId) ? teamById(subjectId).name : league.player(subjectId)?.name;
 }
 
 /** Each side of each main line on a game, leaving out players who are ruled out of it. */
@@ -31,8 +26,8 @@ export function candidatesOn(
   const candidates: Candidate[] = [];
   const gameId = game.id;
   for (const [subjectId, markets] of gameQuotes) {
-    const name = subjectName(league, subjectId);
-    if (!name || league.availability.isRuledOut(subjectId, game)) continue;
+    if (league.availability.isRuledOut(subjectId, game)) continue;
+    const name = league.subjectName(subjectId);
     const log = logOf(subjectId);
     for (const [market, quotes] of markets) {
       const line = mainLine(quotes);

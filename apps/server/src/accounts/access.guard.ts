@@ -1,0 +1,29 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from '../http/api-error.ts';
+import { Access } from '../http/route.ts';
+import { Sessions } from './sessions.ts';
+
+/** Holds each route to the access that its call declares. */
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly sessions: Sessions,
+  ) {}
+
+  canActivate(context: ExecutionContext): boolean | Promise<boolean> {
+    const access = this.reflector.get(Access, context.getHandler());
+    const request = context.switchToHttp().getRequest<FastifyRequest>();
+    if (access === 'public' || (access === 'tiered' && !request.headers.authorization)) return true;
+    return this.identify(request);
+  }
+
+  private async identify(request: FastifyRequest): Promise<boolean> {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.caller = token ? await this.sessions.callerOf(token) : null;
+    if (!request.caller) throw new ApiError('not_signed_in', 'Sign in to continue.');
+    return true;
+  }
+}

@@ -1,0 +1,28 @@
+import { ConsoleLogger } from '@nestjs/common';
+import { smtpMail } from './accounts/smtp-mail.ts';
+import { exitWith } from './failures.ts';
+import { createServer, serve } from './server.ts';
+import { readSettings } from './settings.ts';
+
+try {
+  const settings = readSettings(process.env);
+  const app = await createServer({
+    settings,
+    logger: false,
+    services: {
+      clock: { now: Date.now },
+      mail: smtpMail(settings),
+      // With no store, no receipt is genuine. With no push vendor, the app collects its notices.
+      receipts: { verify: () => Promise.resolve(null) },
+      push: { send: () => Promise.resolve() },
+    },
+  });
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
+  await serve(app);
+  // Logging begins here, so that a failed start prints one plain line.
+  const logger = new ConsoleLogger({ json: true });
+  app.useLogger(logger);
+  logger.log(`Listening on ${await app.getUrl()}`, 'Server');
+} catch (error) {
+  exitWith(error);
+}

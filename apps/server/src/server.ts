@@ -1,0 +1,54 @@
+import { Module, type LoggerService, type ModuleMetadata } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AccountsModule } from './accounts/accounts.module.ts';
+import { Database } from './database/database.ts';
+import { HealthController } from './http/health.controller.ts';
+import { createAdapter, setUpHttp } from './http/set-up.ts';
+import { JobQueue } from './jobs/job-queue.ts';
+import { PlatformModule } from './platform.module.ts';
+import { Clock, Mail, Push, Receipts, type Services } from './services.ts';
+import { SETTINGS, type Settings } from './settings.ts';
+
+@Module({
+  imports: [AccountsModule],
+  controllers: [HealthController],
+})
+class ServerModule {}
+
+export interface ServerOptions {
+  settings: Settings;
+  services: Services;
+  logger: LoggerService | false;
+  modules?: ModuleMetadata['imports'];
+}
+
+/** The whole server on a migrated database, not yet listening or running jobs. */
+export async function createServer(options: ServerOptions): Promise<NestFastifyApplication> {
+  const { settings, services, logger, modules = [] } = options;
+  const platform = PlatformModule.with({
+    database: await Database.open(settings.DATABASE_URL),
+    working: true,
+    handedIn: [
+      { provide: SETTINGS, useValue: settings },
+      { provide: Clock, useValue: services.clock },
+      { provide: Mail, useValue: services.mail },
+      { provide: Receipts, useValue: services.receipts },
+      { provide: Push, useValue: services.push },
+    ],
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    { module: ServerModule, imports: [platform, ...modules] },
+    createAdapter(settings),
+    { logger, abortOnError: false },
+  );
+  setUpHttp(app, settings);
+  return app.init();
+}
+
+/** Starts the jobs and listens. */
+export async function serve(app: NestFastifyApplication): Promise<void> {
+  const { PORT, HOST } = app.get<Settings>(SETTINGS);
+  await app.get(JobQueue).work();
+  await app.listen(PORT, HOST);
+}
