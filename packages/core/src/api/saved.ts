@@ -45,10 +45,10 @@ export const savePick = {
 
 export const deleteSavedPick = {
   method: 'DELETE',
-  path: '/saved-picks',
+  path: '/saved-picks/:id',
   summary: 'Removes a saved pick, if it is there',
   access: 'account',
-  query: clientId,
+  params: clientId,
   response: doneSchema,
 } as const satisfies Call;
 
@@ -80,9 +80,9 @@ export const addFavorite = {
 
 export const removeFavorite = {
   method: 'DELETE',
-  path: '/favorites',
+  path: '/favorites/:playerId',
   summary: 'Removes a favorite player, if he is one',
   access: 'account',
-  query: z.object({ playerId: idSchema }),
+  params: z.object({ playerId: idSchema }),
   response: doneSchema,
 } as const satisfies Call;
