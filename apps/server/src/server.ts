@@ -6,12 +6,14 @@ import { Database } from './database/database.ts';
 import { HealthController } from './http/health.controller.ts';
 import { createAdapter, setUpHttp } from './http/set-up.ts';
 import { JobQueue } from './jobs/job-queue.ts';
+import { PicksModule } from './picks/picks.module.ts';
 import { PlatformModule } from './platform.module.ts';
+import { ResearchModule } from './research.module.ts';
 import { Clock, Mail, Push, Receipts, type Services } from './services.ts';
 import { SETTINGS, type Settings } from './settings.ts';
 
 @Module({
-  imports: [AccountsModule],
+  imports: [PicksModule, ResearchModule, AccountsModule],
   controllers: [HealthController],
 })
 class ServerModule {}

@@ -1,4 +1,4 @@
-import type { Position, Sport } from './sports.ts';
+import { isPosition, type Position, type Sport } from './sports.ts';
 
 export const STATS = [
   'pts',
@@ -94,6 +94,12 @@ export const POSITION_MARKETS: Record<Position, readonly Market[]> = {
   F: playerMarkets('nba'),
   C: playerMarkets('nba'),
 };
+
+/** All of a sport's player markets, those of his position first. */
+export function marketsFor(sport: Sport, position: string | null): Market[] {
+  const own = isPosition(sport, position) ? POSITION_MARKETS[position] : [];
+  return [...new Set([...own, ...playerMarkets(sport)])];
+}
 
 /** What is being claimed about a value. */
 export interface Terms {

@@ -27,28 +27,38 @@ export function marketStats(sport: Sport): Stat[] {
   return [...new Set(playerMarkets(sport).flatMap((market) => MARKETS[market].parts))];
 }
 
-/** Each player's last games played, newest first. */
-export async function readLogs(
-  db: Db,
-  schedule: Schedule,
-  playerIds: readonly string[],
-  limit = LOG_LIMIT,
-): Promise<Map<string, LogEntry[]>> {
-  if (!playerIds.length) return new Map();
-  const stats = marketStats(schedule.sport);
-  const { rows } = await db.execute<Omit<Appearance, 'stats' | 'played'> & StatColumns>(sql`
+export type LogRow = Omit<Appearance, 'stats' | 'played'> & StatColumns;
+
+/** The query for each player's last games played, newest first. */
+export function logRows(schedule: Schedule, playerIds: readonly string[], limit = LOG_LIMIT) {
+  return sql`
     select a.* from unnest(${sql.param([...new Set(playerIds)])}::text[]) wanted(id)
     cross join lateral (
       select player_id as "playerId", game_id as "gameId", team_id as "teamId", usage,
-        ${sql.raw(stats.join(', '))}
+        ${sql.raw(marketStats(schedule.sport).join(', '))}
       from appearances
       where player_id = wanted.id and played and ${resultCounts(schedule)}
       order by game_id desc limit ${limit}
-    ) a`);
+    ) a`;
+}
+
+export function toLogs(schedule: Schedule, rows: readonly LogRow[]): Map<string, LogEntry[]> {
+  const stats = marketStats(schedule.sport);
   const appearances = rows.map((row): Appearance => {
     const { playerId, gameId, teamId, usage } = row;
     return { playerId, gameId, teamId, usage, played: true, stats: knownStats(row, stats) };
   });
   const byPlayer = groupBy(appearances, ({ playerId }) => playerId);
   return new Map([...byPlayer].map(([id, own]) => [id, playerLog(schedule, own)]));
+}
+
+/** By player id. */
+export async function readLogs(
+  db: Db,
+  schedule: Schedule,
+  playerIds: readonly string[],
+  limit?: number,
+): Promise<Map<string, LogEntry[]>> {
+  if (!playerIds.length) return new Map();
+  return toLogs(schedule, (await db.execute<LogRow>(logRows(schedule, playerIds, limit))).rows);
 }

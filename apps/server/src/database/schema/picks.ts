@@ -79,3 +79,9 @@ export const pickRuns = pgTable('pick_runs', {
   ranAt: moment().notNull(),
   loadedVersion: bigint({ mode: 'number' }).notNull(),
 });
+
+/** One row, whose random key makes this database's pick ids unguessable. */
+export const pickSecret = pgTable('pick_secret', {
+  id: smallint().primaryKey().default(1),
+  key: uuid().notNull().defaultRandom(),
+});

@@ -1,0 +1,50 @@
+import type { League } from '@overline/core/league/league';
+import { candidatesOn, type Candidate } from '@overline/core/picks/candidates';
+import { rankPicks } from '@overline/core/picks/ranking';
+import { teamLog, type LogEntry } from '@overline/core/samples/log';
+import { eligibleGames, historyOf, WINDOW_SIZES } from '@overline/core/samples/sample';
+import { isTeamId } from '@overline/core/teams/teams';
+import { LOG_LIMIT, marketStats, readLogs } from '../league/read-logs.ts';
+import { readGameQuotes } from '../league/read-quotes.ts';
+import type { Snapshot } from '../league/snapshots.ts';
+
+/** Logs of players and teams that hold at least `depth` values in every market, where they can. */
+async function readSubjectLogs(
+  { tx }: Snapshot,
+  { schedule }: League,
+  ids: string[],
+  depth: number,
+) {
+  const playerIds = ids.filter((id) => !isTeamId(id));
+  const logs = await readLogs(tx, schedule, playerIds, depth);
+  // A typed row may lack a stat, and that market's sample then reaches further back.
+  const stats = marketStats(schedule.sport);
+  const hasGap = (entry: LogEntry) => stats.some((stat) => entry.stats[stat] === undefined);
+  const gappy = playerIds.filter((id) => depth < LOG_LIMIT && logs.get(id)?.some(hasGap));
+  const whole = await readLogs(tx, schedule, gappy);
+  return (id: string) =>
+    isTeamId(id) ? teamLog(schedule, id, LOG_LIMIT) : (whole.get(id) ?? logs.get(id) ?? []);
+}
+
+/** Each side of every main line on the slate, with `depth` games of history. */
+export async function readCandidates(snapshot: Snapshot, league: League, depth = LOG_LIMIT) {
+  const slate = league.schedule.slate();
+  const quotes = await readGameQuotes(snapshot, slate);
+  const subjectIds = [...quotes.values()].flatMap((bySubject) => [...bySubject.keys()]);
+  const logOf = await readSubjectLogs(snapshot, league, subjectIds, depth);
+  return slate.flatMap((game) => {
+    const onGame = quotes.get(game.id);
+    return onGame ? candidatesOn(league, game, onGame, logOf) : [];
+  });
+}
+
+/** The slate's best 25. Ten games are enough to rank by; only the winners need all of theirs. */
+export async function readBestCandidates(snapshot: Snapshot, league: League): Promise<Candidate[]> {
+  const best = rankPicks(await readCandidates(snapshot, league, WINDOW_SIZES.l10));
+  const subjectIds = best.map(({ subjectId }) => subjectId);
+  const logOf = await readSubjectLogs(snapshot, league, subjectIds, LOG_LIMIT);
+  return best.map((candidate) => {
+    const games = eligibleGames(logOf(candidate.subjectId), candidate.market);
+    return { ...candidate, history: historyOf(games, candidate.game.season) };
+  });
+}
