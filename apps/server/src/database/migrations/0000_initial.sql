@@ -139,6 +139,11 @@ CREATE TABLE "pick_runs" (
 	"loaded_version" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pick_secret" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"key" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "picks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sport" text NOT NULL,
