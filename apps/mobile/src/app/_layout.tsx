@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import { AgeGate } from '../components/age/age-gate';
+import { AppFrame } from '../components/shell/app-frame';
+import { CrashScreen } from '../components/shell/crash-screen';
+import { useStartup } from '../hooks/use-startup';
+import { useAge } from '../store/age';
+
+const MODALS = ['sign-in', 'paywall'];
+
+/** The tabs lie under a screen opened by a link, so the system's Back leads into the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  const { ready } = useStartup();
+  const ageConfirmed = useAge((state) => state.ageConfirmed);
+  if (!ready) return null;
+  // The gate takes the navigator's place, so the address asked for is still there once it opens.
+  return <AppFrame>{ageConfirmed ? <Screens /> : <AgeGate />}</AppFrame>;
+}
+
+function Screens() {
+  return (
+    <Stack
+      unstable_screenErrorBoundary={CrashScreen}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        presentation: MODALS.includes(route.name) ? 'modal' : 'card',
+      })}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../constants/layout';
+import { useAgeGate } from '../../hooks/use-age-gate';
+import { useT } from '../../hooks/use-t';
+import { ScrollScreen } from '../ui/scroll-screen';
+import { Text } from '../ui/text';
+import { BirthdayStep, BlockedStep, YearStep } from './age-steps';
+import { Welcome } from './welcome';
+
+function CurrentStep() {
+  const { blocked, year, verdict, edit, submit } = useAgeGate();
+  if (blocked) return <BlockedStep />;
+  if (verdict === 'ask_birthday')
+    return <BirthdayStep year={year} onAnswer={submit} onBack={() => edit(year)} />;
+  return (
+    <YearStep
+      year={year}
+      wrong={verdict === 'not_a_year'}
+      onEdit={edit}
+      onSubmit={() => submit()}
+    />
+  );
+}
+
+export function AgeGate() {
+  const t = useT();
+  const { top } = useSafeAreaInsets();
+  return (
+    <ScrollScreen title={undefined} header={<View style={{ height: top }} />}>
+      <View style={styles.page}>
+        <Welcome />
+        <CurrentStep />
+        <Text variant="caption" color="muted" align="center">
+          {t('common.disclaimer')}
+        </Text>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xl,
+    width: '100%',
+    maxWidth: 420,
+    paddingTop: SPACE.lg,
+    paddingHorizontal: SPACE.md,
+  },
+});

@@ -1,0 +1,50 @@
+import type { Language } from '@overline/core/api/accounts';
+import { daysBetween, easternClock, easternDay, easternMoment } from '@overline/core/time';
+import 'dayjs/locale/es';
+import type { Translate } from '../locales/translate';
+
+/** An ISO string from the API, or milliseconds. */
+type Moment = string | number;
+type Pattern = 'time' | 'weekday' | 'day' | 'dayWithYear' | 'longDay' | 'numericDay';
+
+const millis = (moment: Moment) => new Date(moment).getTime();
+
+/** All times and days are US Eastern, wherever the phone is. */
+export function dateFormats(t: Translate, language: Language, today: string) {
+  const write = (moment: Moment, pattern: Pattern) =>
+    easternClock(millis(moment))
+      .locale(language)
+      .format(t(`datePatterns.${pattern}`));
+  const writeDay = (day: string, pattern: Pattern) => write(easternMoment(day, '12:00'), pattern);
+
+  const time = (moment: Moment) => `${write(moment, 'time')} ET`;
+  const weekday = (day: string) => writeDay(day, 'weekday').replace('.', '');
+  const shortDay = (day: string) =>
+    writeDay(day, Math.abs(daysBetween(today, day)) > 300 ? 'dayWithYear' : 'day');
+
+  /** A bare weekday is always a coming one, so that last Sunday is never taken for the next. */
+  function onDay(day: string, text: string): string {
+    const ahead = daysBetween(today, day);
+    if (ahead === 0) return text;
+    return ahead > 0 && ahead < 7 ? `${weekday(day)} ${text}` : `${shortDay(day)}, ${text}`;
+  }
+
+  return {
+    /** "7:30 PM". */
+    clock: (moment: Moment) => write(moment, 'time'),
+    /** "7:30 PM ET". */
+    time,
+    /** "7:30 PM ET" today, "Sun 1:00 PM ET" in the coming week, or else "Jan 5, 7:30 PM ET". */
+    moment: (moment: Moment) => onDay(easternDay(millis(moment)), time(moment)),
+    /** "Sun". */
+    weekday,
+    /** "Jan 5", with the year where it could be mistaken. */
+    day: shortDay,
+    /** "Thursday, January 7". */
+    longDay: (day: string) =>
+      writeDay(day, 'longDay').replace(/^./, (first) => first.toUpperCase()),
+    /** "12/18". */
+    numericDay: (day: string) => writeDay(day, 'numericDay'),
+    onDay,
+  };
+}

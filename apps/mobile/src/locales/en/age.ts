@@ -1,0 +1,15 @@
+export const age = {
+  tagline: 'Football and basketball props, with the numbers behind them.',
+  title: 'What year were you born?',
+  why: 'You must be 18 or older. We don’t keep the year.',
+  birthYear: 'Birth year',
+  yearFormat: 'YYYY',
+  notAYear: 'Enter the year you were born, like 1990.',
+  birthdayTitle: 'Have you had your birthday this year?',
+  birthdayWhy: 'If you were born in %{year}, you turn 18 this year.',
+  hadBirthday: 'Yes, I’m 18',
+  notYet: 'Not yet',
+  changeYear: 'Change the year',
+  blockedTitle: 'Overline is for adults',
+  blocked: 'You must be 18 or older to use it. We’ll be here when you are.',
+} as const;

@@ -1,0 +1,118 @@
+import type { glossary as english } from '../en/glossary';
+import type { Translation } from '../types';
+
+export const glossary: Translation<typeof english> = {
+  sports: {
+    nfl: { long: 'Fútbol americano', short: 'Fútbol am.' },
+    nba: { long: 'Baloncesto', short: 'Baloncesto' },
+  },
+  markets: {
+    pts: { long: 'Puntos', short: 'PTS', phrase: '%{terms} puntos' },
+    reb: { long: 'Rebotes', short: 'REB', phrase: '%{terms} rebotes' },
+    ast: { long: 'Asistencias', short: 'AST', phrase: '%{terms} asistencias' },
+    fg3m: { long: 'Triples', short: '3P', phrase: '%{terms} triples' },
+    pts_reb_ast: {
+      long: 'Puntos + Rebotes + Asistencias',
+      short: 'PTS+REB+AST',
+      phrase: '%{terms} puntos + rebotes + asistencias',
+    },
+    pts_reb: { long: 'Puntos + Rebotes', short: 'PTS+REB', phrase: '%{terms} puntos + rebotes' },
+    pts_ast: {
+      long: 'Puntos + Asistencias',
+      short: 'PTS+AST',
+      phrase: '%{terms} puntos + asistencias',
+    },
+    reb_ast: {
+      long: 'Rebotes + Asistencias',
+      short: 'REB+AST',
+      phrase: '%{terms} rebotes + asistencias',
+    },
+    pass_yds: { long: 'Yardas por pase', short: 'YDS PASE', phrase: '%{terms} yardas por pase' },
+    pass_td: {
+      long: 'Pases de touchdown',
+      short: 'TD PASE',
+      phrase: '%{terms} pases de touchdown',
+    },
+    rush_yds: {
+      long: 'Yardas por tierra',
+      short: 'YDS TIERRA',
+      phrase: '%{terms} yardas por tierra',
+    },
+    rec_yds: {
+      long: 'Yardas por recepción',
+      short: 'YDS REC',
+      phrase: '%{terms} yardas por recepción',
+    },
+    rec: { long: 'Recepciones', short: 'REC', phrase: '%{terms} recepciones' },
+    td: { long: 'Touchdowns', short: 'TD', phrase: '%{terms} touchdowns' },
+    rush_rec_yds: {
+      long: 'Yardas por tierra + recepción',
+      short: 'TIERRA+REC',
+      phrase: '%{terms} yardas por tierra + recepción',
+    },
+    pass_rush_yds: {
+      long: 'Yardas por pase + tierra',
+      short: 'PASE+TIERRA',
+      phrase: '%{terms} yardas por pase + tierra',
+    },
+    moneyline: { long: 'Ganador', short: 'ML' },
+    spread: { long: 'Hándicap', short: 'Hándicap', phrase: 'Hándicap %{terms}' },
+    total: { long: 'Total del partido', short: 'Total', phrase: '%{terms} puntos en total' },
+  },
+  marketGroups: {
+    points: 'Puntos',
+    rebounds: 'Rebotes',
+    assists: 'Asistencias',
+    threes: 'Triples',
+    combos: 'Combinados',
+    passing: 'Pase',
+    rushing: 'Carrera',
+    receiving: 'Recepción',
+    touchdowns: 'Touchdowns',
+    teams: 'Equipos',
+  },
+  sides: { over: 'Más', under: 'Menos', yes: 'Sí' },
+  terms: { over: 'Más de %{line}', under: 'Menos de %{line}', anytime: 'Anota TD', toWin: 'Gana' },
+  positions: {
+    QB: { name: 'Mariscal de campo', plural: 'mariscales de campo' },
+    RB: { name: 'Corredor', plural: 'corredores' },
+    WR: { name: 'Receptor', plural: 'receptores' },
+    TE: { name: 'Ala cerrada', plural: 'alas cerradas' },
+    G: { name: 'Base o escolta', plural: 'bases y escoltas' },
+    F: { name: 'Alero', plural: 'aleros' },
+    C: { name: 'Pívot', plural: 'pívots' },
+  },
+  windows: {
+    l5: { long: 'Últimos 5', short: 'Ú5' },
+    l10: { long: 'Últimos 10', short: 'Ú10' },
+    l20: { long: 'Últimos 20', short: 'Ú20' },
+    season: { long: 'Temporada', short: 'Temp.' },
+  },
+  venues: { home: 'Local', away: 'Visitante', neutral: 'Sede neutral' },
+  statuses: {
+    active: { long: 'Activo', short: 'ACTIVO' },
+    Q: { long: 'En duda', short: 'DUDA' },
+    OUT: { long: 'Baja', short: 'BAJA' },
+    IR: { long: 'Reserva de lesionados', short: 'IR' },
+  },
+  gameStates: {
+    scheduled: 'Programado',
+    live: 'En juego',
+    awaiting: 'Esperando resultado',
+    final: 'Final',
+    postponed: 'Pospuesto',
+  },
+  results: {
+    win: { long: 'Victoria', short: 'G' },
+    loss: { long: 'Derrota', short: 'P' },
+    tie: { long: 'Empate', short: 'E' },
+  },
+  verdicts: { hit: 'Acierto', miss: 'Fallo', push: 'Empate' },
+  pickStates: { pending: 'Pendiente', hit: 'Acertada', miss: 'Fallada', void: 'Anulada' },
+  voidReasons: {
+    push: 'Empate',
+    did_not_play: 'No jugó',
+    postponed: 'Pospuesto',
+    no_data: 'Sin datos',
+  },
+};

@@ -1,0 +1,16 @@
+import type { Notice } from '@overline/core/api/notices';
+
+export interface Push {
+  requestPermission(): Promise<'granted' | 'denied'>;
+  /** This phone's address at the vendor, or null with no vendor. */
+  getToken(): Promise<string | null>;
+  /** Returns the way to stop listening. */
+  onReceive(listener: (notice: Notice) => void): () => void;
+}
+
+/** For a build with no vendor: notices show inside the app, which needs no permission. */
+export const inAppPush: Push = {
+  requestPermission: () => Promise.resolve('granted'),
+  getToken: () => Promise.resolve(null),
+  onReceive: () => () => undefined,
+};

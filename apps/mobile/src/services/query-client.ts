@@ -1,0 +1,49 @@
+import type { Call, RequestOf, ResponseOf } from '@overline/core/api/call';
+import { DAY } from '@overline/core/time';
+import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { sportsUnlockedNow, useSession } from '../store/session';
+import { request } from './api';
+import type { ApiError } from './api-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { persist?: boolean };
+  }
+}
+
+export const CACHE_LIFE = 14 * DAY;
+
+export const queryClient = new QueryClient({
+  // No silent retries: a failure shows at once, with the cached copy or a way to try again.
+  defaultOptions: { queries: { staleTime: 30_000, gcTime: CACHE_LIFE, retry: false } },
+});
+
+/** Whom an answer is for. A tiered answer is for a plan too, so it is hidden when the plan ends. */
+export function audienceFor(access: Call['access']): string {
+  if (access === 'public') return 'everyone';
+  const holder = useSession.getState().account?.id ?? 'visitor';
+  return access === 'account' ? holder : [holder, ...sportsUnlockedNow()].join(' ');
+}
+
+/** A call as a query, for prefetching it or writing to its cached answer. */
+export function callQuery<C extends Call>(
+  call: C,
+  input: RequestOf<C>,
+  audience = audienceFor(call.access),
+) {
+  return queryOptions<ResponseOf<C>>({
+    queryKey: [call.path, audience, input],
+    queryFn: () => request(call, input),
+  });
+}
+
+export function isForPresentUser({ queryKey: [, audience] }: { queryKey: QueryKey }): boolean {
+  return (['public', 'account', 'tiered'] as const).some(
+    (access) => audience === audienceFor(access),
+  );
+}
+
+useSession.subscribe(() => {
+  queryClient.removeQueries({ predicate: (query) => !isForPresentUser(query) });
+});

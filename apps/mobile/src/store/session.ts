@@ -1,0 +1,37 @@
+import { unlockedSports } from '@overline/core/accounts/plans';
+import type { Account } from '@overline/core/api/accounts';
+import type { Sport } from '@overline/core/sports';
+import { persistedStore } from './persisted-store';
+
+interface Session {
+  token: string | null;
+  account: Account | null;
+}
+
+const SIGNED_OUT: Session = { token: null, account: null };
+
+export const useSession = persistedStore('session', SIGNED_OUT);
+
+export function useAccount(): Account | null {
+  return useSession((state) => state.account);
+}
+
+export function startSession(session: { token: string; account: Account }): void {
+  useSession.setState(session);
+}
+
+/** Ignores an answer that arrives after its account has signed out. */
+export function setAccount(account: Account): void {
+  if (useSession.getState().account?.id === account.id) useSession.setState({ account });
+}
+
+export function endSession(): void {
+  useSession.setState(SIGNED_OUT);
+}
+
+/** Plans run on real time, whatever the data clock says. */
+export function sportsUnlockedNow(): Sport[] {
+  const entitlements = useSession.getState().account?.entitlements ?? [];
+  const held = entitlements.map(({ plan, endsAt }) => ({ plan, endsAt: Date.parse(endsAt) }));
+  return unlockedSports(held, Date.now());
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { setUpTests } from 'react-native-reanimated';
+import { resetDevice } from './device';
+import { adapter, resetServer } from './server';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-network', () => require('./device').network);
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  ...require('./device').linking,
+}));
+jest.mock('zustand', () => require('./device').zustand);
+jest.mock('../../src/navigation/routes', () => ({
+  routes: require('expo-router/internal/testing').requireContext(`${__dirname}/../../src/app`),
+}));
+
+axios.defaults.adapter = adapter;
+setUpTests();
+configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+afterEach(async () => {
+  cleanup();
+  require('../../src/services/query-client').queryClient.clear();
+  resetServer();
+  resetDevice();
+  await AsyncStorage.clear();
+});

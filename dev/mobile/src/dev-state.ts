@@ -1,0 +1,68 @@
+import type { Call } from '@overline/core/api/call';
+import { momentSchema } from '@overline/core/api/common';
+import { request } from '@overline/mobile/src/services/api';
+import type { Clock } from '@overline/mobile/src/services/clock';
+import { persistedStore, storesRestored } from '@overline/mobile/src/store/persisted-store';
+import { z } from 'zod';
+
+const POLL_INTERVAL = 30_000;
+/** A smaller difference is the network's delay, not a move of the server's clock. */
+const LEAST_JUMP = 15_000;
+
+const loginSchema = z.object({
+  kind: z.enum(['free', 'basketball', 'premium']),
+  email: z.string(),
+});
+
+const getDevState = {
+  method: 'GET',
+  path: '/dev/state',
+  summary: 'The dev server’s clock, kind of data and test logins',
+  access: 'public',
+  response: z.object({
+    now: momentSchema,
+    frozen: z.boolean(),
+    sample: z.boolean(),
+    logins: z.array(loginSchema),
+  }),
+} as const satisfies Call;
+
+interface DevState {
+  frozenAt: number | null;
+  /** How far a running clock is ahead of this device's. */
+  offset: number;
+  sample: boolean;
+  logins: z.infer<typeof loginSchema>[];
+}
+
+/** Kept on the device, so that cached screens read right while the server is away. */
+export const useDevState = persistedStore<DevState>('dev', {
+  frozenAt: null,
+  offset: 0,
+  sample: false,
+  logins: [],
+});
+
+const timeIn = ({ frozenAt, offset }: DevState) => frozenAt ?? Date.now() + offset;
+
+export const devClock: Clock = {
+  now: () => timeIn(useDevState.getState()),
+  onChange: (listener) =>
+    useDevState.subscribe((state, previous) => {
+      if (Math.abs(timeIn(state) - timeIn(previous)) >= LEAST_JUMP) listener();
+    }),
+};
+
+async function readDevState(): Promise<void> {
+  const answer = await request(getDevState, {}).catch(() => null);
+  if (!answer) return;
+  const { frozen, sample, logins } = answer;
+  const now = Date.parse(answer.now);
+  useDevState.setState({ frozenAt: frozen ? now : null, offset: now - Date.now(), sample, logins });
+}
+
+export async function followDevServer(): Promise<void> {
+  await storesRestored();
+  await readDevState();
+  setInterval(() => void readDevState(), POLL_INTERVAL);
+}
