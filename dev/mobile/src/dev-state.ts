@@ -1,38 +1,19 @@
-import type { Call } from '@overline/core/api/call';
-import { momentSchema } from '@overline/core/api/common';
+import type { ResponseOf } from '@overline/core/api/call';
+import { getDevState } from '@overline/dev-server/api/calls';
 import { request } from '@overline/mobile/src/services/api';
 import type { Clock } from '@overline/mobile/src/services/clock';
 import { persistedStore, storesRestored } from '@overline/mobile/src/store/persisted-store';
-import { z } from 'zod';
 
 const POLL_INTERVAL = 30_000;
 /** A smaller difference is the network's delay, not a move of the server's clock. */
 const LEAST_JUMP = 15_000;
-
-const loginSchema = z.object({
-  kind: z.enum(['free', 'basketball', 'premium']),
-  email: z.string(),
-});
-
-const getDevState = {
-  method: 'GET',
-  path: '/dev/state',
-  summary: 'The dev server’s clock, kind of data and test logins',
-  access: 'public',
-  response: z.object({
-    now: momentSchema,
-    frozen: z.boolean(),
-    sample: z.boolean(),
-    logins: z.array(loginSchema),
-  }),
-} as const satisfies Call;
 
 interface DevState {
   frozenAt: number | null;
   /** How far a running clock is ahead of this device's. */
   offset: number;
   sample: boolean;
-  logins: z.infer<typeof loginSchema>[];
+  logins: ResponseOf<typeof getDevState>['logins'];
 }
 
 /** Kept on the device, so that cached screens read right while the server is away. */

@@ -10,6 +10,8 @@ const MODALS = ['sign-in', 'paywall'];
 /** The tabs lie under a screen opened by a link, so the system's Back leads into the app. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+export { CrashScreen as ErrorBoundary };
+
 export default function RootLayout() {
   const { ready } = useStartup();
   const ageConfirmed = useAge((state) => state.ageConfirmed);
