@@ -1,10 +1,16 @@
 import { Module } from '@nestjs/common';
+import { Accounts } from './accounts/accounts.ts';
+import { Limits } from './accounts/limits.ts';
+import { GrantCommand } from './entitlements/grant.command.ts';
+import { Grants } from './entitlements/grants.ts';
 import { PicksCommand } from './picks/picks.command.ts';
 import { PicksModule } from './picks/picks.module.ts';
+import { SettleCommand } from './saved/settle.command.ts';
+import { Settlement } from './saved/settlement.ts';
 
 /** The operator's commands, with the services that they call. */
 @Module({
   imports: [PicksModule],
-  providers: [PicksCommand],
+  providers: [PicksCommand, Accounts, Limits, Grants, GrantCommand, Settlement, SettleCommand],
 })
 export class OpsModule {}

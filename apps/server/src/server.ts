@@ -3,17 +3,27 @@ import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AccountsModule } from './accounts/accounts.module.ts';
 import { Database } from './database/database.ts';
+import { EntitlementsModule } from './entitlements/entitlements.module.ts';
 import { HealthController } from './http/health.controller.ts';
 import { createAdapter, setUpHttp } from './http/set-up.ts';
 import { JobQueue } from './jobs/job-queue.ts';
+import { NoticesModule } from './notices/notices.module.ts';
 import { PicksModule } from './picks/picks.module.ts';
 import { PlatformModule } from './platform.module.ts';
 import { ResearchModule } from './research.module.ts';
+import { SavedModule } from './saved/saved.module.ts';
 import { Clock, Mail, Push, Receipts, type Services } from './services.ts';
 import { SETTINGS, type Settings } from './settings.ts';
 
 @Module({
-  imports: [PicksModule, ResearchModule, AccountsModule],
+  imports: [
+    PicksModule,
+    ResearchModule,
+    AccountsModule,
+    EntitlementsModule,
+    SavedModule,
+    NoticesModule,
+  ],
   controllers: [HealthController],
 })
 class ServerModule {}

@@ -1,16 +1,20 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
-import { ApiError } from '../http/api-error.ts';
 import { Access } from '../http/route.ts';
+import { notSignedIn } from './account-lock.ts';
+import { Limits } from './limits.ts';
 import { Sessions } from './sessions.ts';
 
-/** Holds each route to the access that its call declares. */
+const READS = ['GET', 'HEAD'];
+
+/** Holds each route to the access that its call declares, and each account to its limit on writes. */
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: Sessions,
+    private readonly limits: Limits,
   ) {}
 
   canActivate(context: ExecutionContext): boolean | Promise<boolean> {
@@ -23,7 +27,8 @@ export class AccessGuard implements CanActivate {
   private async identify(request: FastifyRequest): Promise<boolean> {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.caller = token ? await this.sessions.callerOf(token) : null;
-    if (!request.caller) throw new ApiError('not_signed_in', 'Sign in to continue.');
+    if (!request.caller) throw notSignedIn();
+    if (!READS.includes(request.method)) await this.limits.spend({ writes: request.caller.userId });
     return true;
   }
 }

@@ -2,11 +2,12 @@ import { hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { unlockedSports } from '@overline/core/accounts/plans';
 import { DAY } from '@overline/core/time';
-import { eq, sql } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { entitlements, sessions } from '../database/schema/accounts.ts';
 import type { Caller } from '../http/route.ts';
 
+/** Counted from the last day on which the session was used. */
 const SESSION_LIFE = 180 * DAY;
 
 @Injectable()
@@ -17,13 +18,12 @@ export class Sessions {
     this.lookUp = database.db
       .select({
         userId: sessions.userId,
+        expiresAt: sessions.expiresAt,
         held: { plan: entitlements.plan, endsAt: entitlements.endsAt },
       })
       .from(sessions)
       .leftJoin(entitlements, eq(entitlements.userId, sessions.userId))
-      .where(
-        sql`${sessions.tokenHash} = ${sql.placeholder('tokenHash')} and ${sessions.expiresAt} > now()`,
-      )
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
       .prepare('caller');
   }
 
@@ -40,8 +40,31 @@ export class Sessions {
   async callerOf(token: string): Promise<Caller | null> {
     const tokenHash = hash('sha256', token);
     const rows = await this.lookUp.execute({ tokenHash });
-    if (!rows[0]) return null;
+    const [session] = rows;
+    const now = Date.now();
+    if (!session || session.expiresAt <= now) return null;
+    if (session.expiresAt < now + SESSION_LIFE - DAY) await this.renew(tokenHash);
     const plans = rows.flatMap(({ held }) => held ?? []);
-    return { userId: rows[0].userId, tokenHash, unlocked: unlockedSports(plans, Date.now()) };
+    return { userId: session.userId, tokenHash, unlocked: unlockedSports(plans, now) };
+  }
+
+  /** A phone belongs to the last session that named it, so it never gets a former user's notices. */
+  async setPushToken(tokenHash: string, pushToken: string): Promise<void> {
+    const own = eq(sessions.tokenHash, tokenHash);
+    await this.database.db
+      .update(sessions)
+      .set({ pushToken: sql`case when ${own} then ${pushToken} end` })
+      .where(or(own, eq(sessions.pushToken, pushToken)));
+  }
+
+  async close(tokenHash: string): Promise<void> {
+    await this.database.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+  }
+
+  private async renew(tokenHash: string): Promise<void> {
+    await this.database.db
+      .update(sessions)
+      .set({ expiresAt: Date.now() + SESSION_LIFE })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
 }

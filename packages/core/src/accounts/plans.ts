@@ -1,4 +1,5 @@
 import { SPORTS, type Sport } from '../sports.ts';
+import { DAY } from '../time.ts';
 
 export const PLAN_IDS = [
   'all_annual',
@@ -25,6 +26,15 @@ export const PLANS: Record<PlanId, Plan> = {
 };
 
 export const ENTITLEMENT_STATUSES = ['trial', 'active', 'grace', 'expired'] as const;
+type EntitlementStatus = (typeof ENTITLEMENT_STATUSES)[number];
+
+const GRACE = 3 * DAY;
+
+/** When a plan that its store reports in this state at this moment stops unlocking. */
+export function planEndsAt(status: EntitlementStatus, expiresAt: number, at: number): number {
+  if (status === 'expired') return Math.min(expiresAt, at);
+  return status === 'grace' ? expiresAt + GRACE : expiresAt;
+}
 
 /** The sports that these plans unlock together. `endsAt` includes any grace. */
 export function unlockedSports(held: readonly { plan: PlanId; endsAt: number }[], at: number) {

@@ -13,6 +13,8 @@ export const noticeSchema = outcomeSchema.extend({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
+export const NOTICES_AT_ONCE = 200;
+
 export const getNotices = {
   method: 'GET',
   path: '/notices',
@@ -26,7 +28,7 @@ export const markNoticesSeen = {
   path: '/notices/seen',
   summary: 'Marks notices as seen',
   access: 'account',
-  body: z.object({ ids: z.array(z.guid()).max(200) }),
+  body: z.object({ ids: z.array(z.guid()).max(NOTICES_AT_ONCE) }),
   response: doneSchema,
 } as const satisfies Call;
 

@@ -4,12 +4,29 @@ CREATE TABLE "entitlements" (
 	"plan" text NOT NULL,
 	"status" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"ends_at" timestamp (3) with time zone NOT NULL
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"renews" boolean DEFAULT false NOT NULL,
+	"granted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"push_token" text
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" smallint NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -22,6 +39,7 @@ CREATE TABLE "users" (
 	"age_confirmed" boolean DEFAULT false NOT NULL,
 	"notify_results" boolean DEFAULT true NOT NULL,
 	"trial_used" boolean DEFAULT false NOT NULL,
+	"claimed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -170,15 +188,81 @@ CREATE TABLE "job_runs" (
 	"failure" text
 );
 --> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "deliveries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"notice_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"tries" smallint DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "favorites" (
+	"user_id" uuid NOT NULL,
+	"player_id" text collate "C" NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "favorites_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favorites_user_id_player_id_pk" PRIMARY KEY("user_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"saved_pick_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"actual" double precision,
+	"void_reason" text,
+	"seen" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_picks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "saved_picks_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"sport" text NOT NULL,
+	"game_id" text collate "C" NOT NULL,
+	"subject_id" text collate "C" NOT NULL,
+	"market" text NOT NULL,
+	"side" text NOT NULL,
+	"line" double precision NOT NULL,
+	"odds" integer NOT NULL,
+	"book" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"actual" double precision,
+	"void_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "settled_versions" (
+	"sport" text PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pick_entries" ADD CONSTRAINT "pick_entries_list_id_pick_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."pick_lists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pick_entries" ADD CONSTRAINT "pick_entries_pick_id_picks_id_fk" FOREIGN KEY ("pick_id") REFERENCES "public"."picks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_token_hash_sessions_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_saved_pick_id_saved_picks_id_fk" FOREIGN KEY ("saved_pick_id") REFERENCES "public"."saved_picks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_picks" ADD CONSTRAINT "saved_picks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token") WHERE "sessions"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "appearances_game_id_index" ON "appearances" USING btree ("game_id");--> statement-breakpoint
 CREATE INDEX "games_sport_day_index" ON "games" USING btree ("sport","day");--> statement-breakpoint
 CREATE INDEX "listings_sport_for_day_index" ON "listings" USING btree ("sport","for_day");--> statement-breakpoint
 CREATE INDEX "odds_names_player_id_game_id_index" ON "odds_names" USING btree ("player_id","game_id");--> statement-breakpoint
 CREATE INDEX "pick_entries_pick_id_index" ON "pick_entries" USING btree ("pick_id");--> statement-breakpoint
-CREATE INDEX "pick_lists_sport_day_id_index" ON "pick_lists" USING btree ("sport","day","id");
+CREATE INDEX "pick_lists_sport_day_id_index" ON "pick_lists" USING btree ("sport","day","id");--> statement-breakpoint
+CREATE INDEX "deliveries_notice_id_index" ON "deliveries" USING btree ("notice_id");--> statement-breakpoint
+CREATE INDEX "deliveries_token_hash_index" ON "deliveries" USING btree ("token_hash");--> statement-breakpoint
+CREATE INDEX "deliveries_due_at_index" ON "deliveries" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "notices_saved_pick_id_index" ON "notices" USING btree ("saved_pick_id");--> statement-breakpoint
+CREATE INDEX "notices_user_id_sequence_index" ON "notices" USING btree ("user_id","sequence") WHERE not seen;--> statement-breakpoint
+CREATE INDEX "saved_picks_user_id_index" ON "saved_picks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "saved_picks_game_id_subject_id_market_side_line_index" ON "saved_picks" USING btree ("game_id","subject_id","market","side","line");--> statement-breakpoint
+CREATE INDEX "saved_picks_pending_index" ON "saved_picks" USING btree ("sport","game_id") WHERE state = 'pending';
