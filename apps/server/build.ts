@@ -8,6 +8,7 @@ await build({
   entryPoints: ['src/main.ts', 'src/ops.ts'],
   outdir: 'dist',
   bundle: true,
+  sourcemap: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
