@@ -1,5 +1,5 @@
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const RADIUS = { badge: 4, card: 8, button: 12, sheet: 20, pill: 999 } as const;
+export const RADIUS = { badge: 4, card: 8, button: 12, sheet: 16, pill: 999 } as const;
 
 export const PAGE_MARGIN = SPACE.md;
 /** The widest that content gets on a tablet or desktop, margins included. */

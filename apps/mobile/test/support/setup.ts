@@ -14,6 +14,10 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   ...require('./device').linking,
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('zustand', () => require('./device').zustand);
 jest.mock('../../src/navigation/routes', () => ({
   routes: require('expo-router/internal/testing').requireContext(`${__dirname}/../../src/app`),

@@ -19,7 +19,7 @@ export function Welcome() {
       <View style={styles.name}>
         <Row gap={SPACE.md}>
           <Mark size={34} />
-          <Text variant="brand" role="heading">
+          <Text variant="brand" role="heading" aria-level={1}>
             Overline
           </Text>
         </Row>

@@ -9,11 +9,7 @@ import { EmptyState } from './empty-state';
 export function NotFoundState() {
   const t = useT();
   return (
-    <EmptyState
-      icon="compass-outline"
-      title={t('trouble.notFoundTitle')}
-      text={t('trouble.notFound')}
-    >
+    <EmptyState icon="map-outline" title={t('trouble.notFoundTitle')} text={t('trouble.notFound')}>
       <Button label={t('trouble.goToPicks')} onPress={() => router.dismissTo(hrefs.picks())} />
     </EmptyState>
   );

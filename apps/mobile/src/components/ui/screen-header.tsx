@@ -34,6 +34,7 @@ export function ScreenHeader({ title, modal, right }: Props) {
           <Text
             variant="heading"
             role="heading"
+            aria-level={1}
             align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={FONT_SCALE.fitted}

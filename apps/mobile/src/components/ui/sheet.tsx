@@ -105,6 +105,7 @@ const useStyles = makeStyles((colors) => ({
     width: 36,
     height: 4,
     marginTop: SPACE.sm,
+    marginBottom: SPACE.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.neutral,
   },
