@@ -3,6 +3,8 @@ import { Accounts } from './accounts/accounts.ts';
 import { Limits } from './accounts/limits.ts';
 import { GrantCommand } from './entitlements/grant.command.ts';
 import { Grants } from './entitlements/grants.ts';
+import { LoadCommand } from './loads/load.command.ts';
+import { Loader } from './loads/loader.ts';
 import { PicksCommand } from './picks/picks.command.ts';
 import { PicksModule } from './picks/picks.module.ts';
 import { SettleCommand } from './saved/settle.command.ts';
@@ -11,6 +13,16 @@ import { Settlement } from './saved/settlement.ts';
 /** The operator's commands, with the services that they call. */
 @Module({
   imports: [PicksModule],
-  providers: [PicksCommand, Accounts, Limits, Grants, GrantCommand, Settlement, SettleCommand],
+  providers: [
+    Loader,
+    LoadCommand,
+    PicksCommand,
+    Accounts,
+    Limits,
+    Grants,
+    GrantCommand,
+    Settlement,
+    SettleCommand,
+  ],
 })
 export class OpsModule {}

@@ -7,6 +7,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module.ts';
 import { HealthController } from './http/health.controller.ts';
 import { createAdapter, setUpHttp } from './http/set-up.ts';
 import { JobQueue } from './jobs/job-queue.ts';
+import { LoadsModule } from './loads/loads.module.ts';
 import { NoticesModule } from './notices/notices.module.ts';
 import { PicksModule } from './picks/picks.module.ts';
 import { PlatformModule } from './platform.module.ts';
@@ -17,6 +18,7 @@ import { SETTINGS, type Settings } from './settings.ts';
 
 @Module({
   imports: [
+    LoadsModule,
     PicksModule,
     ResearchModule,
     AccountsModule,

@@ -113,6 +113,59 @@ CREATE TABLE "players" (
 	"merged_into" text collate "C"
 );
 --> statement-breakpoint
+CREATE TABLE "aliases" (
+	"sport" text NOT NULL,
+	"alias" text NOT NULL,
+	"team_id" text collate "C" NOT NULL,
+	"player" text NOT NULL,
+	CONSTRAINT "aliases_sport_alias_team_id_pk" PRIMARY KEY("sport","alias","team_id")
+);
+--> statement-breakpoint
+CREATE TABLE "last_loads" (
+	"sport" text NOT NULL,
+	"kind" text NOT NULL,
+	"file_name" text NOT NULL,
+	"loaded_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "last_loads_sport_kind_pk" PRIMARY KEY("sport","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "name_revisions" (
+	"sport" text PRIMARY KEY NOT NULL,
+	"revision" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "source_games" (
+	"game_id" text collate "C" NOT NULL,
+	"source" text NOT NULL,
+	"publisher_id" text collate "C",
+	"week" text collate "C",
+	"facts" json NOT NULL,
+	CONSTRAINT "source_games_game_id_source_pk" PRIMARY KEY("game_id","source")
+);
+--> statement-breakpoint
+CREATE TABLE "source_players" (
+	"key" text collate "C" NOT NULL,
+	"source" text NOT NULL,
+	"sport" text NOT NULL,
+	"facts" json NOT NULL,
+	"player_id" text collate "C",
+	CONSTRAINT "source_players_key_source_pk" PRIMARY KEY("key","source")
+);
+--> statement-breakpoint
+CREATE TABLE "source_sets" (
+	"team_id" text collate "C" NOT NULL,
+	"slot" text collate "C" NOT NULL,
+	"kind" text NOT NULL,
+	"edition" text collate "C" NOT NULL,
+	"sport" text NOT NULL,
+	"entries" json NOT NULL,
+	"lookups" text[] NOT NULL,
+	"unmatched" text[] NOT NULL,
+	"waiting" boolean NOT NULL,
+	"file_name" text NOT NULL,
+	CONSTRAINT "source_sets_team_id_slot_kind_edition_pk" PRIMARY KEY("team_id","slot","kind","edition")
+);
+--> statement-breakpoint
 CREATE TABLE "odds_boards" (
 	"game_id" text collate "C" NOT NULL,
 	"market" text NOT NULL,
@@ -255,6 +308,8 @@ CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token"
 CREATE INDEX "appearances_game_id_index" ON "appearances" USING btree ("game_id");--> statement-breakpoint
 CREATE INDEX "games_sport_day_index" ON "games" USING btree ("sport","day");--> statement-breakpoint
 CREATE INDEX "listings_sport_for_day_index" ON "listings" USING btree ("sport","for_day");--> statement-breakpoint
+CREATE INDEX "source_games_publisher_id_index" ON "source_games" USING btree ("publisher_id");--> statement-breakpoint
+CREATE INDEX "source_sets_sport_index" ON "source_sets" USING btree ("sport") WHERE waiting or unmatched <> '{}';--> statement-breakpoint
 CREATE INDEX "odds_names_player_id_game_id_index" ON "odds_names" USING btree ("player_id","game_id");--> statement-breakpoint
 CREATE INDEX "pick_entries_pick_id_index" ON "pick_entries" USING btree ("pick_id");--> statement-breakpoint
 CREATE INDEX "pick_lists_sport_day_id_index" ON "pick_lists" USING btree ("sport","day","id");--> statement-breakpoint

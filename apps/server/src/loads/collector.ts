@@ -1,0 +1,114 @@
+import { remember } from '@overline/core/collections';
+import { gameId } from '@overline/core/league/game';
+import { seasonOfDay, sportOfId, SPORTS, type Sport } from '@overline/core/sports';
+import { BoardCollector } from './board-collector.ts';
+import { mergeEntry, mergeGame, mergePlayer } from './merge.ts';
+import { entryId, isTyped, isWeek, setId } from './records.ts';
+import type {
+  AliasRecord,
+  Entry,
+  GameFacts,
+  GameRecord,
+  GameSource,
+  PlayerFacts,
+  PlayerRecord,
+  Records,
+  SetKey,
+} from './records.ts';
+
+type Place = SetKey & { sport: Sport };
+
+export function seasonOfSlot(sport: Sport, slot: string): number {
+  return isWeek(slot) ? parseInt(slot) : seasonOfDay(sport, slot);
+}
+
+/** Gathers what a reader finds in one file. */
+export class Collector {
+  readonly boards = new BoardCollector();
+  /** How many rows were left out, by reason. */
+  readonly skipped: Record<string, number> = {};
+  private readonly games = new Map<string, GameRecord>();
+  private readonly players = new Map<string, PlayerRecord>();
+  private readonly aliases = new Map<string, AliasRecord>();
+  private readonly sets = new Map<string, { place: Place; entries: Map<string, Entry> }>();
+
+  skip(reason: string, count = 1): void {
+    if (count) this.skipped[reason] = (this.skipped[reason] ?? 0) + count;
+  }
+
+  /** Returns the game's id. */
+  game(source: GameSource, facts: GameFacts, keys?: { publisherId: string; week?: string }) {
+    const id = gameId(facts.sport, facts.day, [facts.homeId, facts.awayId]);
+    const held = this.games.get(id);
+    this.games.set(id, {
+      gameId: id,
+      source,
+      publisherId: keys?.publisherId ?? null,
+      week: keys?.week ?? null,
+      facts: held ? mergeGame(held.facts, facts) : facts,
+    });
+    return id;
+  }
+
+  player(record: PlayerRecord): void {
+    const held = this.players.get(record.key);
+    if (held) held.facts = mergePlayer(held.facts, record.facts);
+    else this.players.set(record.key, record);
+  }
+
+  alias(record: AliasRecord): void {
+    this.aliases.set(`${record.sport}|${record.alias}|${record.teamId}`, record);
+  }
+
+  has(place: Place): boolean {
+    return this.sets.has(setId(place));
+  }
+
+  /** A row about a player whom some other file must describe. */
+  entry(place: Place, entry: Entry): void {
+    const { entries } = remember(this.sets, setId(place), () => ({
+      place,
+      entries: new Map<string, Entry>(),
+    }));
+    const held = isTyped(place.kind) ? entries.get(entryId(entry)) : undefined;
+    entries.set(entryId(entry), held ? mergeEntry(held, entry) : entry);
+  }
+
+  /** A row that also describes its player. */
+  playerEntry(
+    source: PlayerRecord['source'],
+    place: Place,
+    entry: Entry & { key: string },
+    more?: Partial<PlayerFacts>,
+  ): void {
+    this.entry(place, entry);
+    const { sport, teamId, slot } = place;
+    const { key, name, position } = entry;
+    const season = seasonOfSlot(sport, slot);
+    const held = this.players.get(key)?.facts;
+    const isKnown =
+      held?.name === name && held.position === position && held.seasons[teamId]?.includes(season);
+    if (isKnown && !more) return;
+    const facts = { name, position, seasons: { [teamId]: [season] }, ...more };
+    this.player({ sport, key, source, facts });
+  }
+
+  /** The records of each sport that the file speaks of. */
+  finish(): Records[] {
+    const boards = this.boards.finish();
+    const sets = [...this.sets.values()].map(({ place, entries }) => ({
+      ...place,
+      entries: [...entries.values()],
+    }));
+    return SPORTS.flatMap((sport) => {
+      const own = {
+        games: [...this.games.values()].filter(({ facts }) => facts.sport === sport),
+        players: [...this.players.values()].filter((player) => player.sport === sport),
+        aliases: [...this.aliases.values()].filter((alias) => alias.sport === sport),
+        sets: sets.filter((set) => set.sport === sport),
+        boards: boards.filter((board) => sportOfId(board.gameId) === sport),
+      };
+      return Object.values(own).some((list) => list.length) ? [{ sport, ...own }] : [];
+    });
+  }
+}

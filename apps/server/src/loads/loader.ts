@@ -1,0 +1,116 @@
+import { basename } from 'node:path';
+import { Injectable } from '@nestjs/common';
+import { sum } from '@overline/core/numbers';
+import { sql } from 'drizzle-orm';
+import { Database, type Tx } from '../database/database.ts';
+import { lastLoads } from '../database/schema/loads.ts';
+import { JobQueue } from '../jobs/job-queue.ts';
+import { FileFault } from './files/file-fault.ts';
+import { listFiles } from './files/list-files.ts';
+import { readLeftovers } from './leftovers.ts';
+import { readFile, type FileContents } from './read-file.ts';
+import type { FileReport, LoadReport } from './report.ts';
+import type { KnownPlayers } from './writing/store-players.ts';
+import { emptyTally } from './writing/tally.ts';
+import { writeRecords } from './writing/write-records.ts';
+
+export interface LoadOptions {
+  /** Reports what the load would do, and keeps none of it. */
+  dryRun?: boolean;
+  /** Called before each file. `index` counts from 0. */
+  onProgress?: (progress: { path: string; index: number; total: number }) => void;
+  /** Stands in for the real time of the load. */
+  loadedAt?: number;
+  /** Whether to queue the pick and settlement jobs after a change. */
+  queueJobs?: boolean;
+}
+
+type InTransaction = <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
+
+/** After this many changed records the planner's statistics are too old to wait for autovacuum. */
+const BIG_LOAD = 5000;
+
+@Injectable()
+export class Loader {
+  private readonly known: KnownPlayers = new Map();
+
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: JobQueue,
+  ) {}
+
+  /** Loads files and folders, each file whole or not at all. A bad file is reported, not thrown. */
+  async load(paths: readonly string[], options: LoadOptions = {}): Promise<LoadReport> {
+    if (options.dryRun) return this.rehearse(paths, options);
+    const { db } = this.database;
+    const files = await this.loadEach(paths, options, (work) => this.database.transaction(work));
+    if (sum(files.map(({ added, changed }) => added + changed)) >= BIG_LOAD) {
+      await db.execute(sql`analyze (skip_locked)
+        games, players, appearances (player_id, game_id, team_id, played), listings, odds_names,
+        odds_boards (game_id, market, alternate, book, updated_at),
+        source_games, source_sets (team_id, slot, kind, sport, waiting)`);
+    }
+    if ((options.queueJobs ?? true) && files.some(({ visible }) => visible)) {
+      await this.jobs.send('picks');
+      await this.jobs.send('settle');
+    }
+    return { dryRun: false, files, ...(await readLeftovers(db)) };
+  }
+
+  /** One transaction holds every file, so that each sees those before it, and is then undone. */
+  private rehearse(paths: readonly string[], options: LoadOptions): Promise<LoadReport> {
+    return this.database.transaction(async (tx) => {
+      await tx.execute(sql`savepoint rehearsal`);
+      const files = await this.loadEach(paths, options, (work) => work(tx));
+      const leftovers = await readLeftovers(tx);
+      await tx.execute(sql`rollback to rehearsal`);
+      return { dryRun: true, files, ...leftovers };
+    });
+  }
+
+  private async loadEach(
+    paths: readonly string[],
+    options: LoadOptions,
+    inTransaction: InTransaction,
+  ) {
+    const files = (await Promise.all(paths.map((path) => listFiles(path)))).flat();
+    const reports: FileReport[] = [];
+    for (const [index, path] of files.entries()) {
+      options.onProgress?.({ path, index, total: files.length });
+      try {
+        const contents = await readFile(path);
+        reports.push(await inTransaction((tx) => this.write(tx, path, contents, options)));
+      } catch (error) {
+        if (!(error instanceof FileFault)) throw error;
+        const nothing = { kind: null, skipped: {}, visible: false, ...emptyTally() };
+        reports.push({ path, failure: error.message, ...nothing });
+      }
+    }
+    return reports;
+  }
+
+  private async write(
+    tx: Tx,
+    path: string,
+    contents: FileContents,
+    options: LoadOptions,
+  ): Promise<FileReport> {
+    // Loads take turns, whichever process they run in.
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(hashtext('load')), set_config('jit', 'off', true)`,
+    );
+    const { kind, skipped } = contents;
+    const file = { fileName: basename(path, '.gz'), loadedAt: options.loadedAt ?? Date.now() };
+    const tally = emptyTally();
+    let visible = false;
+    for (const records of contents.records) {
+      const { sport } = records;
+      if (await writeRecords({ tx, sport, tally, ...file }, records, this.known)) visible = true;
+      await tx
+        .insert(lastLoads)
+        .values({ sport, kind, ...file })
+        .onConflictDoUpdate({ target: [lastLoads.sport, lastLoads.kind], set: file });
+    }
+    return { path, kind, failure: null, skipped, visible, ...tally };
+  }
+}

@@ -1,0 +1,79 @@
+import type { Player } from '@overline/core/league/player';
+import type { Sport } from '@overline/core/sports';
+import type { AliasRecord, Entry } from '../records.ts';
+import { nameForm } from './name-forms.ts';
+import type { Mention, NameIndex } from './name-index.ts';
+import { findPeople, type Person, type PlayerRow } from './people.ts';
+import { assignIds } from './player-ids.ts';
+
+const isSnapKey = (key: string) => key.startsWith('pfr:');
+
+/** All that an entry's match depends on. A publisher's own id for a player always leads to him. */
+export function lookupsOf({ key, name, replacement }: Entry): string[] {
+  const named = replacement ? nameForm(replacement).lookups : [];
+  if (!key) return nameForm(name).lookups;
+  if (isSnapKey(key)) return [key, ...nameForm(name).lookups];
+  return key.startsWith('typed:') ? [key, ...named] : [];
+}
+
+/** Every player of a sport, by publisher's id and by name. */
+export class Directory {
+  private readonly index: NameIndex<Person>;
+  private readonly byPerson = new Map<Person, Player>();
+  private readonly byKey = new Map<string, Player>();
+
+  constructor(
+    sport: Sport,
+    rows: readonly PlayerRow[],
+    aliases: readonly AliasRecord[],
+    usedIds: Iterable<string>,
+  ) {
+    const { people, index } = findPeople(sport, rows, aliases);
+    this.index = index;
+    for (const [person, id] of assignIds(sport, people, usedIds)) {
+      const { names, position = null, listedTeamId = null, snapKey } = person;
+      const player = { id, sport, name: names[0] ?? '', position, listedTeamId, mergedInto: null };
+      this.byPerson.set(person, player);
+      for (const { key } of person.rows) this.byKey.set(key, player);
+      if (snapKey) this.byKey.set(snapKey, player);
+    }
+  }
+
+  get players(): Player[] {
+    return [...this.byPerson.values()];
+  }
+
+  withKey(key: string): Player | undefined {
+    return this.byKey.get(key);
+  }
+
+  named(mention: Mention<Person>): Player | undefined {
+    const [match, rival] = this.index.candidates(mention);
+    return match && !rival ? this.byPerson.get(match) : undefined;
+  }
+
+  /** Snap counts fall back on the name, for a player whose id there no list gives yet. */
+  ofEntry({ key, name }: Entry, teamId: string, season: number): Player | undefined {
+    if (!key) return this.named({ name, teamIds: [teamId], season });
+    const known = this.byKey.get(key);
+    if (known || !isSnapKey(key)) return known;
+    const allows = ({ snapKey, seasons, listedTeamId }: Person) =>
+      !snapKey && (teamId in seasons || listedTeamId === teamId);
+    return this.named({ name, teamIds: [teamId], season, allows });
+  }
+
+  /** Every lookup that leads, or has led, to these rows' players or through these names. */
+  lookupsAround(keys: ReadonlySet<string>, names: readonly string[]): Set<string> {
+    const people = [...this.byPerson.keys()].filter(({ rows }) =>
+      rows.some(({ key }) => keys.has(key)),
+    );
+    const allNames = [...names, ...people.flatMap((person) => person.names)];
+    return this.index.withAliases(
+      new Set([
+        ...keys,
+        ...people.flatMap(({ rows, snapKey }) => [...rows.map(({ key }) => key), snapKey ?? '']),
+        ...allNames.flatMap((name) => nameForm(name).lookups),
+      ]),
+    );
+  }
+}

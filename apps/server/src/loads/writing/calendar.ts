@@ -1,0 +1,40 @@
+import { isNotNull } from 'drizzle-orm';
+import { sourceGames } from '../../database/schema/loads.ts';
+import { isWeek } from '../records.ts';
+import { gameInId } from './game-in-id.ts';
+import { slotKey, type TeamSlot, type Write } from './write.ts';
+
+/** Turns a football team's weeks into the days of its games, and back. */
+export interface Calendar {
+  /** Leaves out a week whose game has not been loaded. */
+  days(slots: readonly TeamSlot[]): TeamSlot[];
+  /** The slot itself, and the week of that day or the day of that week. */
+  bothSlots(teamSlot: TeamSlot): TeamSlot[];
+}
+
+export async function readCalendar({ tx, sport }: Write): Promise<Calendar> {
+  const { gameId, week } = sourceGames;
+  const rows =
+    sport === 'nfl'
+      ? await tx.select({ gameId, week }).from(sourceGames).where(isNotNull(week))
+      : [];
+  const twins = new Map<string, string>();
+  for (const row of rows) {
+    const { day, teamIds } = gameInId(row.gameId);
+    for (const teamId of teamIds) {
+      twins.set(slotKey({ teamId, slot: row.week ?? '' }), day);
+      twins.set(slotKey({ teamId, slot: day }), row.week ?? '');
+    }
+  }
+  return {
+    days: (slots) =>
+      slots.flatMap((own) => {
+        const day = isWeek(own.slot) ? twins.get(slotKey(own)) : own.slot;
+        return day ? [{ teamId: own.teamId, slot: day }] : [];
+      }),
+    bothSlots(own) {
+      const twin = twins.get(slotKey(own));
+      return twin ? [own, { teamId: own.teamId, slot: twin }] : [own];
+    },
+  };
+}
