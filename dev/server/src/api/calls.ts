@@ -29,7 +29,7 @@ export const devSignIn = {
   path: '/dev/sign-in',
   summary: 'Signs any address in without a code',
   access: 'public',
-  body: z.object({ email: emailSchema }),
+  body: verifyCode.body.omit({ code: true }),
   response: verifyCode.response,
 } as const satisfies Call;
 

@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import { SPORTS, type Sport } from '@overline/core/sports';
+import { easternDay, easternMoment } from '@overline/core/time';
+import { ApiError } from '@overline/server/http/api-error';
+import { Loader } from '@overline/server/loads/loader';
+import { formatReport } from '@overline/server/loads/report';
+import { PickJob } from '@overline/server/picks/pick-job';
+import { oddsDays, within, type Span } from '../sample/calendar.ts';
+import type { SampleFile } from '../sample/files/sample-file.ts';
+import { withFiles } from '../sample/files/with-files.ts';
+import { publish } from '../sample/publish.ts';
+import { DevData } from './dev-data.ts';
+import { DevStore } from './dev-store.ts';
+import { noProgress, type Progress } from './progress.ts';
+
+const SPORT_NAMES = { nfl: 'football', nba: 'basketball' };
+
+/** Brings data in, always through the real loader and the real pick job. */
+@Injectable()
+export class Feed {
+  constructor(
+    private readonly data: DevData,
+    private readonly store: DevStore,
+    private readonly loader: Loader,
+    private readonly pickJob: PickJob,
+  ) {}
+
+  async loadOperatorFiles(progress: Progress): Promise<void> {
+    const report = await this.load(this.data.paths, 'Loading your files', progress);
+    console.log(formatReport(report));
+    if (report.files.every(({ failure }) => failure)) {
+      throw new Error('No file under --data could be loaded.');
+    }
+  }
+
+  async loadTexts(
+    files: Iterable<SampleFile>,
+    at: number,
+    step = '',
+    progress = noProgress,
+  ): Promise<void> {
+    await withFiles(files, async (paths) => {
+      if (!paths.length) return;
+      const report = await this.load(paths, step, progress, at);
+      const bad = report.files.find(({ failure }) => failure);
+      if (bad) throw new ApiError('bad_request', `${bad.path}: ${bad.failure}`);
+    });
+  }
+
+  /** Adds what the sample league has published since the last time, and nothing later. */
+  async addSample(until: number, progress: Progress): Promise<void> {
+    const { firstDay = easternDay(until), loadedUntil = -Infinity } = await this.store.read();
+    if (until <= loadedUntil) return;
+    await this.store.keep({ firstDay });
+    const edition = { seed: this.data.seed, scale: this.data.scale, firstDay };
+    const span = { from: loadedUntil, until };
+    for (const sport of SPORTS) {
+      const step = `Loading sample ${SPORT_NAMES[sport]}`;
+      progress(step, 0);
+      await this.loadTexts(publish(edition, sport, span), until, step, progress);
+      await this.backFillPicks(sport, span, progress);
+    }
+    await this.store.keep({ loadedUntil: until });
+  }
+
+  /** Today's run is left to the present moment, so that a late start still finds open picks. */
+  private async backFillPicks(sport: Sport, span: Span, progress: Progress): Promise<void> {
+    const mornings = oddsDays(span)
+      .slice(0, -1)
+      .map((day) => easternMoment(day, '06:00'))
+      .filter((moment) => within(span, moment));
+    for (const [index, moment] of mornings.entries()) {
+      await this.pickJob.run(sport, moment);
+      progress(`Making past ${SPORT_NAMES[sport]} picks`, (index + 1) / mornings.length);
+    }
+  }
+
+  private async load(paths: string[], step: string, progress: Progress, loadedAt?: number) {
+    const report = await this.loader.load(paths, {
+      loadedAt,
+      queueJobs: false,
+      onProgress: ({ index, total }) => progress(step, index / (total + 1)),
+    });
+    progress(step, 1);
+    return report;
+  }
+}
