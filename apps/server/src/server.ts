@@ -4,6 +4,7 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AccountsModule } from './accounts/accounts.module.ts';
 import { Database } from './database/database.ts';
 import { EntitlementsModule } from './entitlements/entitlements.module.ts';
+import { describeFailure } from './failures.ts';
 import { HealthController } from './http/health.controller.ts';
 import { createAdapter, setUpHttp } from './http/set-up.ts';
 import { JobQueue } from './jobs/job-queue.ts';
@@ -54,7 +55,7 @@ export async function createServer(options: ServerOptions): Promise<NestFastifyA
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: ServerModule, imports: [platform, ...modules] },
     createAdapter(settings),
-    { logger, abortOnError: false },
+    { logger, abortOnError: false, bodyParser: false },
   );
   setUpHttp(app, settings);
   return app.init();
@@ -64,5 +65,7 @@ export async function createServer(options: ServerOptions): Promise<NestFastifyA
 export async function serve(app: NestFastifyApplication): Promise<void> {
   const { PORT, HOST } = app.get<Settings>(SETTINGS);
   await app.get(JobQueue).work();
-  await app.listen(PORT, HOST);
+  await app.listen(PORT, HOST).catch((error: unknown) => {
+    throw new Error(`HOST and PORT can't be used: ${describeFailure(error)}`);
+  });
 }

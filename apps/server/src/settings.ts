@@ -9,14 +9,20 @@ const opsEnvironment = z.object({
 });
 
 const serverEnvironment = opsEnvironment.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtp://host:587' }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must be an address such as smtp://host:587',
+  }),
   MAIL_FROM: z.string('must be a sender such as Overline <hello@example.com>').regex(/^.+@.+$/),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('0.0.0.0'),
   TRUST_PROXY: list
     .pipe(
       z.array(
-        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or CIDR ranges'),
+        z
+          .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or CIDR ranges')
+          .refine((range) => !range.endsWith('/0'), 'must name your proxies, not every address'),
       ),
     )
     .default([]),

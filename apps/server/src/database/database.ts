@@ -12,6 +12,9 @@ export type Tx = Db & { $client: pg.PoolClient };
 const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url));
 const DRIZZLE = { casing: 'snake_case' } as const;
 
+/** A machine that vanishes closes no connection, and its locks would stop the others for hours. */
+const IDLE_LIMIT = `set local idle_in_transaction_session_timeout = '5min'`;
+
 const BEGIN = {
   write: 'begin',
   snapshot: 'begin isolation level repeatable read',
@@ -30,6 +33,7 @@ export class Database implements OnApplicationShutdown {
       connectionString: url,
       connectionTimeoutMillis: 8000,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     });
     pool.on('error', (error) => logFailure('Database', error));
     // A connection cut while in use also fails its query, which is where that is reported.
@@ -49,7 +53,7 @@ export class Database implements OnApplicationShutdown {
     const client = await this.pool.connect();
     let broken = false;
     try {
-      await client.query(BEGIN[kind]);
+      await client.query(`${BEGIN[kind]}; ${IDLE_LIMIT}`);
       const result = await work(drizzle(client, DRIZZLE));
       await client.query('commit');
       return result;

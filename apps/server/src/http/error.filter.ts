@@ -4,8 +4,8 @@ import type { FastifyReply } from 'fastify';
 import { logFailure, rootCause } from '../failures.ts';
 import { ApiError } from './api-error.ts';
 
-/** Socket errors, and PostgreSQL's classes for connections, resources and shutdown. */
-const OUTAGE_CODE = /^(E[A-Z_]+|(08|53|55|57)...)$/;
+/** Socket errors, and PostgreSQL's classes for connections, deadlocks, resources and shutdown. */
+const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+|(08|40|53|55|57)...)$/;
 
 function statusOf(error: unknown): number {
   if (error instanceof HttpException) return error.getStatus();
@@ -28,14 +28,17 @@ function failureOf(error: unknown): ApiErrorBody {
 }
 
 /** Gives every error the API's one shape, and logs those that are not the caller's doing. */
+export function sendError(reply: FastifyReply, error: unknown): void {
+  const refusal = refusalOf(error);
+  if (!refusal) logFailure(`${reply.request.method} ${reply.request.routeOptions.url}`, error);
+  const body = refusal ?? failureOf(error);
+  if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
+  reply.code(body.statusCode).send(body);
+}
+
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const refusal = refusalOf(error);
-    if (!refusal) logFailure(`${reply.request.method} ${reply.request.routeOptions.url}`, error);
-    const body = refusal ?? failureOf(error);
-    if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
-    reply.code(body.statusCode).send(body);
+    sendError(host.switchToHttp().getResponse<FastifyReply>(), error);
   }
 }

@@ -1,10 +1,11 @@
 import { Logger, StandardSchemaValidationPipe } from '@nestjs/common';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Settings } from '../settings.ts';
 import { ApiError } from './api-error.ts';
-import { ErrorFilter } from './error.filter.ts';
+import { ErrorFilter, sendError } from './error.filter.ts';
 
 const SLOW_CALL_MS = 1000;
 const THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -17,12 +18,27 @@ const HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+/** Any web page can post a form, so forms are refused. An empty body is no body, whatever its label. */
+function readJsonOnly(server: FastifyInstance): void {
+  const parse = server.getDefaultJsonParser('error', 'error');
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parse(request, body, done) : done(null)),
+  );
+}
+
 export function createAdapter({ TRUST_PROXY }: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
     bodyLimit: 64 * 1024,
     requestTimeout: 30_000,
+    // The router refuses a malformed address before any hook or filter runs.
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply.headers(HEADERS), error),
   });
+  readJsonOnly(adapter.getInstance());
   adapter
     .getInstance()
     .decorateRequest('caller', null)
