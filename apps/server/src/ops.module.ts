@@ -5,6 +5,7 @@ import { GrantCommand } from './entitlements/grant.command.ts';
 import { Grants } from './entitlements/grants.ts';
 import { LoadCommand } from './loads/load.command.ts';
 import { Loader } from './loads/loader.ts';
+import { StatusCommand } from './loads/status/status.command.ts';
 import { PicksCommand } from './picks/picks.command.ts';
 import { PicksModule } from './picks/picks.module.ts';
 import { SettleCommand } from './saved/settle.command.ts';
@@ -16,6 +17,7 @@ import { Settlement } from './saved/settlement.ts';
   providers: [
     Loader,
     LoadCommand,
+    StatusCommand,
     PicksCommand,
     Accounts,
     Limits,

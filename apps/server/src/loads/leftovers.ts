@@ -2,7 +2,7 @@ import { groupBy } from '@overline/core/collections';
 import type { Sport } from '@overline/core/sports';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../database/database.ts';
-import { gameInId } from './writing/game-in-id.ts';
+import { gameInId } from './matching/game-in-id.ts';
 
 export interface UnmatchedName {
   sport: Sport;

@@ -10,6 +10,7 @@ import { listFiles } from './files/list-files.ts';
 import { readLeftovers } from './leftovers.ts';
 import { readFile, type FileContents } from './read-file.ts';
 import type { FileReport, LoadReport } from './report.ts';
+import { takeTurn } from './writing/lock.ts';
 import type { KnownPlayers } from './writing/store-players.ts';
 import { emptyTally } from './writing/tally.ts';
 import { writeRecords } from './writing/write-records.ts';
@@ -82,7 +83,13 @@ export class Loader {
         reports.push(await inTransaction((tx) => this.write(tx, path, contents, options)));
       } catch (error) {
         if (!(error instanceof FileFault)) throw error;
-        const nothing = { kind: null, skipped: {}, visible: false, ...emptyTally() };
+        const nothing = {
+          kind: null,
+          skipped: {},
+          visible: false,
+          newPlayers: [],
+          ...emptyTally(),
+        };
         reports.push({ path, failure: error.message, ...nothing });
       }
     }
@@ -95,22 +102,21 @@ export class Loader {
     contents: FileContents,
     options: LoadOptions,
   ): Promise<FileReport> {
-    // Loads take turns, whichever process they run in.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext('load')), set_config('jit', 'off', true)`,
-    );
+    await takeTurn(tx);
     const { kind, skipped } = contents;
     const file = { fileName: basename(path, '.gz'), loadedAt: options.loadedAt ?? Date.now() };
     const tally = emptyTally();
-    let visible = false;
+    const results = [];
     for (const records of contents.records) {
       const { sport } = records;
-      if (await writeRecords({ tx, sport, tally, ...file }, records, this.known)) visible = true;
+      results.push(await writeRecords({ tx, sport, tally, ...file }, records, this.known));
       await tx
         .insert(lastLoads)
         .values({ sport, kind, ...file })
         .onConflictDoUpdate({ target: [lastLoads.sport, lastLoads.kind], set: file });
     }
-    return { path, kind, failure: null, skipped, visible, ...tally };
+    const visible = results.some((result) => result.visible);
+    const newPlayers = results.flatMap((result) => result.newPlayers);
+    return { path, kind, failure: null, skipped, visible, newPlayers, ...tally };
   }
 }

@@ -1,4 +1,4 @@
-import type { Entry, GameFacts, PlayerFacts } from './records.ts';
+import type { Entry, GameFacts, GameRecord, PlayerFacts } from './records.ts';
 
 // How a later row adds to an earlier one of the same source, within a file and between loads.
 
@@ -28,6 +28,21 @@ function withHome(facts: GameFacts, homeId: string): GameFacts {
 
 export function overlayGame(earlier: GameFacts, later: GameFacts): GameFacts {
   return overlay(withHome(earlier, later.homeId), later);
+}
+
+/** Both scores, with no word on the state, mean that the game is over. */
+export function stateIn({ state, homeScore, awayScore }: GameFacts): GameFacts['state'] {
+  return state ?? (homeScore === undefined || awayScore === undefined ? undefined : 'final');
+}
+
+/** What is left of a game that turns out to be on another day. Picks may refer to it, so it stays. */
+export function movedAway(record: GameRecord): GameRecord {
+  return {
+    ...record,
+    publisherId: null,
+    week: null,
+    facts: { ...record.facts, state: 'postponed' },
+  };
 }
 
 /** An older odds file never moves the start that a newer one gave. */

@@ -13,6 +13,8 @@ export interface FileReport extends Tally {
   skipped: Record<string, number>;
   /** Whether readers see a change. */
   visible: boolean;
+  /** Typed names that matched nobody, and so made a player. */
+  newPlayers: string[];
 }
 
 export interface LoadReport extends Leftovers {
@@ -67,10 +69,12 @@ function describeTotals({ files, dryRun }: LoadReport): string {
 }
 
 export function formatReport(report: LoadReport): string {
+  const newPlayers = report.files.flatMap((file) => file.newPlayers);
   const names = report.unmatched.map(describeUnmatched);
   return [
     ...report.files.map(describeFile),
     ...section('Unmatched names (ops status suggests who they are):', names, MAX_NAMES),
+    ...section('Typed names that matched nobody, and are now new players:', newPlayers, MAX_NAMES),
     ...waitingSection(report.waiting),
     '',
     describeTotals(report),

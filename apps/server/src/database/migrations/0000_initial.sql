@@ -174,6 +174,7 @@ CREATE TABLE "odds_boards" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"lines" jsonb NOT NULL,
 	"loaded_at" timestamp (3) with time zone NOT NULL,
+	"quoted_as" text collate "C",
 	CONSTRAINT "odds_boards_game_id_market_alternate_book_updated_at_pk" PRIMARY KEY("game_id","market","alternate","book","updated_at")
 );
 --> statement-breakpoint
@@ -310,6 +311,7 @@ CREATE INDEX "games_sport_day_index" ON "games" USING btree ("sport","day");--> 
 CREATE INDEX "listings_sport_for_day_index" ON "listings" USING btree ("sport","for_day");--> statement-breakpoint
 CREATE INDEX "source_games_publisher_id_index" ON "source_games" USING btree ("publisher_id");--> statement-breakpoint
 CREATE INDEX "source_sets_sport_index" ON "source_sets" USING btree ("sport") WHERE waiting or unmatched <> '{}';--> statement-breakpoint
+CREATE INDEX "odds_boards_quoted_as_index" ON "odds_boards" USING btree ("quoted_as") WHERE quoted_as is not null;--> statement-breakpoint
 CREATE INDEX "odds_names_player_id_game_id_index" ON "odds_names" USING btree ("player_id","game_id");--> statement-breakpoint
 CREATE INDEX "pick_entries_pick_id_index" ON "pick_entries" USING btree ("pick_id");--> statement-breakpoint
 CREATE INDEX "pick_lists_sport_day_id_index" ON "pick_lists" USING btree ("sport","day","id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { Market } from '@overline/core/markets';
 import type { PricedLine } from '@overline/core/odds/boards';
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { moment, slug } from './columns.ts';
 
@@ -15,9 +16,14 @@ export const oddsBoards = pgTable(
     /** By team id, by core's WHOLE_GAME, or by a player's name as it stands in `odds_names`. */
     lines: jsonb().$type<Record<string, PricedLine[]>>().notNull(),
     loadedAt: moment().notNull(),
+    /** The id that the odds file gave the game, where it had the day wrong. */
+    quotedAs: slug(),
   },
-  ({ gameId, market, alternate, book, updatedAt }) => [
+  ({ gameId, market, alternate, book, updatedAt, quotedAs }) => [
     primaryKey({ columns: [gameId, market, alternate, book, updatedAt] }),
+    index()
+      .on(quotedAs)
+      .where(sql`quoted_as is not null`),
   ],
 );
 

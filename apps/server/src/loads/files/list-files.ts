@@ -12,17 +12,21 @@ const inNameOrder = new Intl.Collator('en', { numeric: true });
  * The files at a path: a folder's own in order of name, then those of its folders.
  * What can't be listed is returned as it is, for reading it to name the cause.
  */
-export async function listFiles(path: string, depth = 0): Promise<string[]> {
+export async function listFiles(
+  path: string,
+  except: readonly string[] = [],
+  depth = 0,
+): Promise<string[]> {
   const isFolder = (await stat(path).catch(() => null))?.isDirectory();
   if (!isFolder || depth > MAX_FOLDER_DEPTH) return [path];
   const entries = await readdir(path, { withFileTypes: true }).catch(() => null);
   if (!entries) return [path];
   const listed = entries
-    .filter(({ name }) => !NOT_DATA.test(name))
+    .filter(({ name }) => !NOT_DATA.test(name) && !except.includes(name))
     .sort(
       (a, b) =>
         Number(a.isDirectory()) - Number(b.isDirectory()) || inNameOrder.compare(a.name, b.name),
     )
-    .map(({ name }) => listFiles(join(path, name), depth + 1));
+    .map(({ name }) => listFiles(join(path, name), [], depth + 1));
   return (await Promise.all(listed)).flat();
 }

@@ -1,5 +1,5 @@
 import { compareKeys, groupBy } from '@overline/core/collections';
-import type { Sport } from '@overline/core/sports';
+import { isPosition, type Sport } from '@overline/core/sports';
 import { joinSeasons, lastSeason } from '../merge.ts';
 import { PLAYER_SOURCES, type AliasRecord, type PlayerRecord } from '../records.ts';
 import { LIKENESS } from './name-forms.ts';
@@ -36,11 +36,23 @@ function sharesNoDay(person: Person, { facts }: PlayerRow): boolean {
   return !person.rows.some((own) => own.facts.days?.some((day) => facts.days?.includes(day)));
 }
 
+/** A football player who gets props and a defender or lineman are two men, whatever their names. */
+function positionsClash({ position }: Person, { sport, facts }: PlayerRow): boolean {
+  return (
+    sport === 'nfl' &&
+    position !== undefined &&
+    facts.position !== undefined &&
+    isPosition(sport, position) !== isPosition(sport, facts.position)
+  );
+}
+
 /** Whether a typed row may be about this person, whose name is like its own. */
 function mayBe(row: PlayerRow) {
   return (person: Person, alike: number): boolean => {
     const isTeammate = Object.keys(row.facts.seasons).some((teamId) => teamId in person.seasons);
-    if (isTeammate) return alike >= LIKENESS.reworded || sharesNoDay(person, row);
+    if (isTeammate && alike === LIKENESS.exact) return true;
+    if (positionsClash(person, row)) return false;
+    if (isTeammate) return alike === LIKENESS.reworded || sharesNoDay(person, row);
     const isPublished = person.rows.some(({ source }) => source !== 'sheet');
     return (isPublished || alike === LIKENESS.exact) && sharesNoDay(person, row);
   };

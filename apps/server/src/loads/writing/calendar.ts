@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { sourceGames } from '../../database/schema/loads.ts';
 import { isWeek } from '../records.ts';
-import { gameInId } from './game-in-id.ts';
+import { gameInId } from '../matching/game-in-id.ts';
 import { slotKey, type TeamSlot, type Write } from './write.ts';
 
 /** Turns a football team's weeks into the days of its games, and back. */

@@ -1,4 +1,4 @@
-import { compareKeys, groupBy } from '@overline/core/collections';
+import { compareKeys, groupBy, remember } from '@overline/core/collections';
 import type { Game } from '@overline/core/league/game';
 import type { Player } from '@overline/core/league/player';
 import type { Stats } from '@overline/core/markets';
@@ -8,11 +8,13 @@ import { appearances, games } from '../../database/schema/league.ts';
 import { overlay } from '../merge.ts';
 import { BOX_KINDS, type Entry, type SetKind } from '../records.ts';
 import { among, copyRows } from './bulk.ts';
-import { SetReading, type Derivation } from './set-reading.ts';
+import { SetReading, type Derivation, type StoredSet } from './set-reading.ts';
 import { bothTeams, slotKey, type TeamSlot } from './write.ts';
 
 type Appearance = typeof appearances.$inferInsert;
-type TeamBox = Partial<Record<SetKind, Map<Player, Entry>>>;
+
+/** What each kind of file says of one player in one game. */
+type Said = Partial<Record<SetKind, Entry>> & { teamId: string };
 
 const FULL_BOX: Record<Sport, SetKind[]> = { nfl: ['stats', 'snaps'], nba: ['stats'] };
 
@@ -28,28 +30,39 @@ const ZEROS: Stats = {
 };
 
 /** `covered` says that a publisher's stat file has this game, so that snaps alone mean zeros. */
-function teamRows(gameId: string, teamId: string, box: TeamBox, covered: boolean): Appearance[] {
-  const players = new Set(BOX_KINDS.flatMap((kind) => [...(box[kind]?.keys() ?? [])]));
-  return [...players].flatMap((player) => {
-    const [typed, stats, snaps] = [
-      box.typed?.get(player),
-      box.stats?.get(player),
-      box.snaps?.get(player),
-    ];
-    const played = typed?.played ?? stats?.played ?? snaps?.played;
-    if (played === undefined) return [];
-    const publishedStats = stats?.stats ?? (covered && snaps?.played ? ZEROS : {});
-    return {
-      playerId: player.id,
-      gameId,
-      teamId,
-      position: typed?.position ?? stats?.position ?? snaps?.position ?? (typed && player.position),
-      played,
-      published: covered && Boolean(stats ?? snaps),
-      usage: played ? (typed?.usage ?? stats?.usage ?? snaps?.usage) : null,
-      ...(played && (typed ? overlay(publishedStats, typed.stats) : publishedStats)),
-    };
-  });
+function appearance(gameId: string, player: Player, said: Said, covered: boolean): Appearance[] {
+  const { teamId, typed, stats, snaps } = said;
+  const played = typed?.played ?? stats?.played ?? snaps?.played;
+  if (played === undefined) return [];
+  const publishedStats = stats?.stats ?? (covered && snaps?.played ? ZEROS : {});
+  const row = {
+    playerId: player.id,
+    gameId,
+    teamId,
+    position: typed?.position ?? stats?.position ?? snaps?.position ?? (typed && player.position),
+    played,
+    published: covered && Boolean(stats ?? snaps),
+    usage: played ? (typed?.usage ?? stats?.usage ?? snaps?.usage) : null,
+    ...(played && (typed ? overlay(publishedStats, typed.stats) : publishedStats)),
+  };
+  return [row];
+}
+
+function boxScore(gameId: string, sets: readonly StoredSet[], reading: SetReading): Appearance[] {
+  const byPlayer = new Map<Player, Said>();
+  for (const set of BOX_KINDS.flatMap((kind) => sets.filter((own) => own.kind === kind))) {
+    for (const [player, entry] of reading.match(set)) {
+      const said = remember(byPlayer, player, (): Said => ({ teamId: set.teamId }));
+      said[set.kind] = entry;
+      said.teamId = set.teamId;
+    }
+  }
+  const covered = sets.some(({ kind }) => kind === 'stats');
+  return [...byPlayer].flatMap(([player, said]) => appearance(gameId, player, said, covered));
+}
+
+function isFull({ sport }: Game, sets: readonly StoredSet[]): boolean {
+  return FULL_BOX[sport].every((kind) => sets.filter((set) => set.kind === kind).length === 2);
 }
 
 /** Should a team have two games on one day, its rows belong to the one that was played. */
@@ -73,7 +86,7 @@ async function readGamesOn({ tx, sport }: Derivation, days: ReadonlySet<string>)
 /** Writes again the appearances in these teams' games, and whether each box score is full. */
 export async function deriveBoxes(derivation: Derivation, slots: readonly TeamSlot[]) {
   if (!slots.length) return;
-  const { tx, sport, calendar } = derivation;
+  const { tx, calendar } = derivation;
   const teamDays = calendar.days(slots);
   const gamesOf = await readGamesOn(derivation, new Set(teamDays.map(({ slot }) => slot)));
   const touched = [...new Set(teamDays.flatMap(gamesOf))];
@@ -84,15 +97,10 @@ export async function deriveBoxes(derivation: Derivation, slots: readonly TeamSl
 
   const flipped: string[] = [];
   const rows = touched.flatMap((game) => {
-    const sides = bothTeams(game).map((side) => {
-      const matched = reading.at(side).map((set) => [set.kind, reading.match(set)] as const);
-      const box: TeamBox = gamesOf(side)[0] === game ? Object.fromEntries(matched) : {};
-      return { teamId: side.teamId, box };
-    });
-    const isFull = sides.every(({ box }) => FULL_BOX[sport].every((kind) => box[kind]));
-    if (isFull !== game.fullBox) flipped.push(game.id);
-    const covered = sides.some(({ box }) => box.stats);
-    return sides.flatMap(({ teamId, box }) => teamRows(game.id, teamId, box, covered));
+    const sides = bothTeams(game).filter((side) => gamesOf(side)[0] === game);
+    const sets = sides.flatMap((side) => reading.at(side));
+    if (isFull(game, sets) !== game.fullBox) flipped.push(game.id);
+    return boxScore(game.id, sets, reading);
   });
 
   await tx.delete(appearances).where(

@@ -5,6 +5,7 @@ import { and, not } from 'drizzle-orm';
 import { games } from '../../database/schema/league.ts';
 import { sourceGames } from '../../database/schema/loads.ts';
 import { oddsBoards } from '../../database/schema/odds.ts';
+import { movedAway } from '../merge.ts';
 import { among, replaceRows } from './bulk.ts';
 import { resolveGame } from './resolve-game.ts';
 import { isSame } from './tally.ts';
@@ -39,15 +40,21 @@ async function withBookLines({ tx }: Write, resolved: readonly Game[]): Promise<
 }
 
 /** Writes these games again from their sources. `turned` are new, or have a new ending. */
-export async function deriveGames(write: Write, ids: ReadonlySet<string>) {
+export async function deriveGames(
+  write: Write,
+  ids: ReadonlySet<string>,
+  phantoms: ReadonlySet<string>,
+) {
   if (!ids.size) return { changed: [], turned: [] };
   const { tx, loadedAt } = write;
   const sources = await tx.select().from(sourceGames).where(among(sourceGames.gameId, ids));
   const stored = await tx.select().from(games).where(among(games.id, ids));
   const held = new Map(stored.map((game) => [game.id, game]));
-  const resolved = [...groupBy(sources, ({ gameId }) => gameId)].map(([id, own]) =>
-    resolveGame(id, own, held.get(id), loadedAt),
-  );
+  const resolved = [...groupBy(sources, ({ gameId }) => gameId)]
+    .filter(([id]) => held.has(id) || !phantoms.has(id))
+    .map(([id, own]) =>
+      resolveGame(id, phantoms.has(id) ? own.map(movedAway) : own, held.get(id), loadedAt),
+    );
   const changed = (await withBookLines(write, resolved)).filter(
     (game) => !isSame(held.get(game.id), game),
   );

@@ -6,7 +6,7 @@ import type { Directory } from '../matching/directory.ts';
 import { nameForm } from '../matching/name-forms.ts';
 import type { BoardRecord } from '../records.ts';
 import { among, replaceRows } from './bulk.ts';
-import { gameInId } from './game-in-id.ts';
+import { gameInId } from '../matching/game-in-id.ts';
 import type { Write } from './write.ts';
 
 interface Quoted {

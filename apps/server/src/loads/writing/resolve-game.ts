@@ -1,14 +1,10 @@
 import type { Game } from '@overline/core/league/game';
 import { seasonOfDay, type Sport } from '@overline/core/sports';
 import { easternMoment } from '@overline/core/time';
-import { overlayGame } from '../merge.ts';
+import { overlayGame, stateIn } from '../merge.ts';
 import { GAME_SOURCES, type GameFacts, type GameRecord } from '../records.ts';
 
 const USUAL_START: Record<Sport, string> = { nfl: '13:00', nba: '19:00' };
-
-function stateIn({ state, homeScore, awayScore }: GameFacts): GameFacts['state'] {
-  return state ?? (homeScore === undefined || awayScore === undefined ? undefined : 'final');
-}
 
 /** "Scheduled" lifts a weaker source's postponement, but never hides a result. */
 function endingOf(strongestFirst: readonly GameFacts[]): Game['ending'] {

@@ -20,7 +20,7 @@ export interface Derivation extends Write {
   written: readonly SetRecord[];
 }
 
-interface StoredSet extends SetKey {
+export interface StoredSet extends SetKey {
   entries: Entry[];
   unmatched: string[];
   waiting: boolean;

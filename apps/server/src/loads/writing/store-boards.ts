@@ -4,10 +4,12 @@ import { copyRows, sameAs } from './bulk.ts';
 import { differs } from './tally.ts';
 import type { Write } from './write.ts';
 
-const BOARD_KEY = ['gameId', 'market', 'alternate', 'book', 'updatedAt'] as const;
+export type PlacedBoard = BoardRecord & { quotedAs: string | null };
+
+export const BOARD_KEY = ['gameId', 'market', 'alternate', 'book', 'updatedAt'] as const;
 
 /** Keeps a file's odds. At equal update times the later load wins. Returns the boards that changed. */
-export async function storeBoards({ tx, tally, loadedAt }: Write, loaded: readonly BoardRecord[]) {
+export async function storeBoards({ tx, tally, loadedAt }: Write, loaded: readonly PlacedBoard[]) {
   if (!loaded.length) return [];
   const stored = await tx
     .select()

@@ -1,32 +1,34 @@
 import { and, eq, or } from 'drizzle-orm';
 import { sourceGames } from '../../database/schema/loads.ts';
-import { mergeGame } from '../merge.ts';
+import { mergeGame, movedAway, stateIn } from '../merge.ts';
 import type { GameRecord } from '../records.ts';
 import { among, replaceRows } from './bulk.ts';
 import { differs } from './tally.ts';
 import type { Write } from './write.ts';
 
+const isFinal = ({ facts }: GameRecord) => stateIn(facts) === 'final';
+
 function merged(held: GameRecord | undefined, loaded: GameRecord): GameRecord {
-  const wasMovedAway = held?.source === 'schedule' && !held.publisherId;
-  if (!held || wasMovedAway) return loaded;
-  const facts = mergeGame(held.facts, loaded.facts);
-  // A schedule saved before the game says nothing of its result.
+  if (!held || (held.source === 'schedule' && !held.publisherId)) return loaded;
+  // A schedule saved before the game never undoes one saved after it.
   const isStale =
-    held.source === 'schedule' && held.facts.state === 'final' && facts.state === 'open';
-  return { ...loaded, facts: isStale ? { ...facts, state: 'final' } : facts };
+    held.source === 'schedule' && isFinal(held) && (stateIn(loaded.facts) ?? 'open') === 'open';
+  const facts = isStale ? mergeGame(loaded.facts, held.facts) : mergeGame(held.facts, loaded.facts);
+  return { ...loaded, facts };
 }
 
-/** The games that the schedule now has on another day. Picks may refer to them, so they stay. */
-function leftBehind(held: readonly GameRecord[], loaded: readonly GameRecord[]): GameRecord[] {
+/** A game that a schedule has had on two days is on the later load's, unless it was played on the other. */
+function withMoves(held: readonly GameRecord[], loaded: readonly GameRecord[]): GameRecord[] {
   const listed = new Set(loaded.map(({ gameId }) => gameId));
-  return held
-    .filter(({ gameId }) => !listed.has(gameId))
-    .map((row) => ({
-      ...row,
-      publisherId: null,
-      week: null,
-      facts: { ...row.facts, state: 'postponed' },
-    }));
+  const elsewhere = new Map(
+    held.filter(({ gameId }) => !listed.has(gameId)).map((row) => [row.publisherId, row]),
+  );
+  return loaded.flatMap((record) => {
+    const other = elsewhere.get(record.publisherId);
+    if (!other) return [record];
+    elsewhere.delete(record.publisherId);
+    return isFinal(other) && !isFinal(record) ? [movedAway(record)] : [record, movedAway(other)];
+  });
 }
 
 /** Keeps what a file says of games. Returns the changed rows, and those whose week changed. */
@@ -48,10 +50,11 @@ export async function storeGames({ tx, tally }: Write, loaded: readonly GameReco
     .from(sourceGames)
     .where(and(eq(sourceGames.source, source), sameGame));
   const byId = new Map(held.map((row) => [row.gameId, row]));
-  const changed = [
-    ...loaded.map((record) => merged(byId.get(record.gameId), record)),
-    ...leftBehind(held, loaded),
-  ].filter((row) => differs(tally, byId.get(row.gameId), row));
+  const next = withMoves(
+    held,
+    loaded.map((record) => merged(byId.get(record.gameId), record)),
+  );
+  const changed = next.filter((row) => differs(tally, byId.get(row.gameId), row));
   await replaceRows(tx, sourceGames, ['gameId', 'source'], changed);
   const rescheduled = changed.filter((row) => row.week !== (byId.get(row.gameId)?.week ?? null));
   return { changed, rescheduled };

@@ -117,7 +117,12 @@ export async function storePlayers(write: Write, records: Records, cache: KnownP
   const known = await readKnown(write, cache);
   const changes = changesTo(known, write, records);
   if (!changes.rows.length && !changes.aliases.length) {
-    return { directory: known.directory, lookups: new Set<string>(), changed: false };
+    return {
+      directory: known.directory,
+      lookups: new Set<string>(),
+      changed: false,
+      typedNewcomers: [],
+    };
   }
   const { next, newRows, newPlayers } = revise(sport, known, changes);
   await replaceRows(tx, sourcePlayers, ['key', 'source'], newRows);
@@ -131,5 +136,13 @@ export async function storePlayers(write: Write, records: Records, cache: KnownP
   const lookups = [known, next].flatMap(({ directory }) => [
     ...directory.lookupsAround(keys, names),
   ]);
-  return { directory: next.directory, lookups: new Set(lookups), changed: newPlayers.length > 0 };
+  const isTyped = records.players[0]?.source === 'sheet';
+  return {
+    directory: next.directory,
+    lookups: new Set(lookups),
+    changed: newPlayers.length > 0,
+    typedNewcomers: newPlayers
+      .filter(({ id }) => isTyped && !known.players.has(id))
+      .map(({ name }) => name),
+  };
 }

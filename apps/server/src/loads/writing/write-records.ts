@@ -5,7 +5,7 @@ import { deriveBoxes } from './derive-boxes.ts';
 import { deriveGames } from './derive-games.ts';
 import { deriveListings } from './derive-listings.ts';
 import { deriveOddsNames } from './derive-odds-names.ts';
-import { storeBoards } from './store-boards.ts';
+import { placeBoards } from './place-boards.ts';
 import { storeGames } from './store-games.ts';
 import { storePlayers, type KnownPlayers } from './store-players.ts';
 import { setsLookingUp, storeSets } from './store-sets.ts';
@@ -16,13 +16,9 @@ const isBox = ({ kind }: SetKey) => BOX_KINDS.some((own) => own === kind);
 
 /**
  * Keeps what a file says, then derives again only the games, players and days that it touched.
- * Returns whether readers will see a change.
+ * `visible` says whether readers will see a change.
  */
-export async function writeRecords(
-  write: Write,
-  records: Records,
-  known: KnownPlayers,
-): Promise<boolean> {
+export async function writeRecords(write: Write, records: Records, known: KnownPlayers) {
   const { tx, sport } = write;
   // The games and players that rows or odds merely mention stay out of the count.
   const aside =
@@ -30,12 +26,9 @@ export async function writeRecords(
   const sources = await storeGames(aside, records.games);
   const players = await storePlayers(aside, records, known);
   const written = await storeSets(write, records.sets);
-  const boards = await storeBoards(write, records.boards);
+  const { boards, phantoms, gameIds } = await placeBoards(write, records.boards, sources.changed);
 
-  const games = await deriveGames(
-    write,
-    new Set([...sources.changed, ...boards].map(({ gameId }) => gameId)),
-  );
+  const games = await deriveGames(write, gameIds, phantoms);
   const sets = [...written, ...(await setsLookingUp(write, players.lookups))];
   const rescheduled = sources.rescheduled.flatMap(({ facts }) => bothTeams(facts));
   const boxSlots = [...sets.filter(isBox), ...rescheduled, ...games.turned.flatMap(bothTeams)];
@@ -53,5 +46,5 @@ export async function writeRecords(
   const odds = namesChanged || boards.length > 0;
   if (league) await raiseVersion(tx, sport, 'league');
   if (odds) await raiseVersion(tx, sport, 'odds');
-  return league || odds;
+  return { visible: league || odds, newPlayers: players.typedNewcomers };
 }

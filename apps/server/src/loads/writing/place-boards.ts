@@ -1,0 +1,95 @@
+import { firstOfEach, groupBy } from '@overline/core/collections';
+import { and, eq, ne, or } from 'drizzle-orm';
+import { sourceGames } from '../../database/schema/loads.ts';
+import { oddsBoards, oddsNames } from '../../database/schema/odds.ts';
+import { idsAround, meantGame } from '../matching/quoted-game.ts';
+import { boardId, type BoardRecord } from '../records.ts';
+import { among, sameAs } from './bulk.ts';
+import { BOARD_KEY, storeBoards, type PlacedBoard } from './store-boards.ts';
+import { emptyTally } from './tally.ts';
+import type { Write } from './write.ts';
+
+/** From the id that an odds file gives a game to the id of the game that it means. */
+type Meant = ReadonlyMap<string, string>;
+
+async function readMeant({ tx, sport }: Write, touched: ReadonlySet<string>): Promise<Meant> {
+  if (!touched.size) return new Map();
+  const rowsAround = (ids: string[], compare: typeof eq) => {
+    const near = among(
+      sourceGames.gameId,
+      ids.flatMap((id) => idsAround(sport, id)),
+    );
+    return tx
+      .select()
+      .from(sourceGames)
+      .where(and(near, compare(sourceGames.source, 'odds')));
+  };
+  const quoted = await rowsAround([...touched], eq);
+  const others = quoted.length
+    ? await rowsAround(
+        quoted.map(({ gameId }) => gameId),
+        ne,
+      )
+    : [];
+  const byGame = groupBy(others, ({ gameId }) => gameId);
+  return new Map(
+    quoted.map((row) => {
+      const around = idsAround(sport, row.gameId).flatMap((id) => byGame.get(id) ?? []);
+      return [row.gameId, meantGame(row, around)];
+    }),
+  );
+}
+
+function placed(board: BoardRecord & Partial<PlacedBoard>, meant: Meant): PlacedBoard {
+  const quotedAs = board.quotedAs ?? board.gameId;
+  const gameId = meant.get(quotedAs) ?? board.gameId;
+  return { ...board, gameId, quotedAs: gameId === quotedAs ? null : quotedAs };
+}
+
+/** Moves the boards that belong to another game now. Returns every board of both games. */
+async function moveStored(write: Write, meant: Meant, phantoms: ReadonlySet<string>) {
+  const { tx } = write;
+  const inDoubt = or(among(oddsBoards.gameId, phantoms), among(oddsBoards.quotedAs, meant.keys()));
+  const stored = meant.size ? await tx.select().from(oddsBoards).where(inDoubt) : [];
+  const astray = stored.filter((board) => placed(board, meant).gameId !== board.gameId);
+  const vacated = new Set(astray.map(({ gameId }) => gameId));
+  if (!astray.length) return { vacated, boards: [] };
+  await tx.delete(oddsBoards).where(sameAs(oddsBoards, BOARD_KEY, astray));
+  await tx.delete(oddsNames).where(among(oddsNames.gameId, vacated));
+  const moved = firstOfEach(
+    astray.map((board) => placed(board, meant)),
+    boardId,
+  );
+  await storeBoards({ ...write, tally: emptyTally() }, moved);
+  const staying = await tx.select().from(oddsBoards).where(among(oddsBoards.gameId, vacated));
+  return { vacated, boards: [...moved, ...staying] };
+}
+
+/**
+ * Puts a file's boards, and stored ones near the games that it changed, under the games they mean.
+ * A phantom is a game that exists only as an odds file's wrong day for another.
+ */
+export async function placeBoards(
+  write: Write,
+  loaded: readonly BoardRecord[],
+  changedGames: readonly { gameId: string }[],
+) {
+  const idsOf = (rows: readonly { gameId: string }[]) => rows.map(({ gameId }) => gameId);
+  const meant = await readMeant(write, new Set(idsOf([...changedGames, ...loaded])));
+  const phantoms = new Set([...meant.keys()].filter((id) => meant.get(id) !== id));
+  const moved = await moveStored(write, meant, phantoms);
+  const stored = await storeBoards(
+    write,
+    firstOfEach(
+      loaded.map((board) => placed(board, meant)),
+      boardId,
+    ),
+  );
+  const boards = [...moved.boards, ...stored];
+  const gameIds = new Set([
+    ...idsOf([...changedGames, ...boards]),
+    ...moved.vacated,
+    ...meant.keys(),
+  ]);
+  return { boards, phantoms, gameIds };
+}
