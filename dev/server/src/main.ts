@@ -6,6 +6,7 @@ import { startApp } from './launch/expo.ts';
 import { networkAddress, requireFreePort } from './launch/network.ts';
 import { readOptions, type Options } from './launch/options.ts';
 import { OwnDatabase } from './launch/own-database.ts';
+import { exitWhenAsked } from './launch/stopping.ts';
 import { createDevServer } from './server/create-dev-server.ts';
 import { printedProgress } from './server/progress.ts';
 import { TEST_LOGINS } from './server/test-logins.ts';
@@ -57,9 +58,7 @@ async function start(options: Options): Promise<void> {
   console.log(welcome(options, new URL(await server.getUrl()).port, network));
 }
 
-// Every write is a transaction, so stopping at once loses nothing. Exiting also stops Expo.
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit());
-
+exitWhenAsked();
 try {
   await start(readOptions());
 } catch (error) {

@@ -9,6 +9,8 @@ export interface Athlete {
   number: number;
   name: string;
   position: string;
+  /** How many stand ahead of him at his position. */
+  depth: number;
   /** The last man at a position never gets hurt, so that someone can always play it. */
   lastResort: boolean;
   /** The number of the day on which his career began. */
@@ -87,6 +89,7 @@ export class Rosters {
         number,
         name: this.nameOf(number),
         position: nth(places, seat),
+        depth: (seat % places.length) - places.indexOf(nth(places, seat)),
         lastResort: nth(places, seat) !== nth(places, seat + 1),
         debut: generation * days - phase,
         volume: dice.between(-1, 1),

@@ -1,8 +1,8 @@
 import { groupBy } from '@overline/core/collections';
-import { POSITION_MARKETS, type Market } from '@overline/core/markets';
+import { MARKETS, POSITION_MARKETS, type Market, type Stat } from '@overline/core/markets';
 import { mean, median } from '@overline/core/numbers';
 import { statValue } from '@overline/core/samples/log';
-import { isPosition } from '@overline/core/sports';
+import { isPosition, type Position } from '@overline/core/sports';
 import type { Fixture } from '../league/fixtures.ts';
 import { isNewcomer } from '../league/health.ts';
 import type { Athlete } from '../league/rosters.ts';
@@ -24,12 +24,20 @@ export interface GameForecast {
 
 const REHEARSALS = 160;
 const LEAST_USAGE = 16;
+const STARTERS: Record<Position, number> = { QB: 1, RB: 1, WR: 3, TE: 1, G: 2, F: 2, C: 1 };
 const TEAM_STRAYS = { nfl: { margin: 10.5, total: 10.5 }, nba: { margin: 10.5, total: 14 } };
 
-/** Below this average, books don't offer the market. */
-function leastAverage(market: Market): number {
-  if (market === 'td') return 0.08;
-  return market.endsWith('_yds') ? 14 : 0.8;
+/** Below this average, books offer no market on a stat. */
+function leastAverage(stat: Stat): number {
+  if (stat === 'td') return 0.08;
+  return stat.endsWith('_yds') ? 14 : 0.8;
+}
+
+/** Books price a starter in every market, and the first backup in his most telling one. */
+function marketsFor(position: Position, depth: number): readonly Market[] {
+  const markets = POSITION_MARKETS[position];
+  if (depth < STARTERS[position]) return markets;
+  return depth === STARTERS[position] ? markets.slice(0, 1) : [];
 }
 
 function observed(values: number[]): Forecast {
@@ -57,9 +65,11 @@ function forecastPlayers(league: SampleSport, fixture: Fixture): GameForecast['p
     const regular = (mean(games.map(({ usage }) => usage)) ?? 0) >= LEAST_USAGE;
     const known = regular && !isNewcomer(athlete, fixture.day);
     if (!known || !isPosition(league.sport, athlete.position)) return [];
-    const markets = POSITION_MARKETS[athlete.position].flatMap((market) => {
+    const markets = marketsFor(athlete.position, athlete.depth).flatMap((market) => {
       const values = games.map(({ stats }) => statValue(market, stats) ?? 0);
-      const offered = (mean(values) ?? 0) >= leastAverage(market);
+      const offered = MARKETS[market].parts.every(
+        (part) => (mean(games.map(({ stats }) => stats[part] ?? 0)) ?? 0) >= leastAverage(part),
+      );
       return offered ? { market, forecast: observed(values) } : [];
     });
     return { athlete, markets };
