@@ -1,5 +1,5 @@
 import type { GameRef } from '@overline/core/api/common';
-import { opponentOf, venueOf, type Venue } from '@overline/core/league/game';
+import { involves, opponentOf, venueOf, type Venue } from '@overline/core/league/game';
 import { teamById } from '@overline/core/teams/teams';
 import type { Translate } from '../locales/translate';
 import type { dateFormats } from './dates';
@@ -11,7 +11,8 @@ function opponent({ venue, opponentId }: { venue: Venue; opponentId: string }): 
 
 /** "BOS @ NYK", or as one of the teams sees it, "@ NYK". */
 function matchup(game: GameRef, teamId?: string | null): string {
-  if (!teamId) return `${teamById(game.awayId).abbr} ${matchup(game, game.awayId)}`;
+  if (!teamId || !involves(game, teamId))
+    return `${teamById(game.awayId).abbr} ${matchup(game, game.awayId)}`;
   return opponent({ venue: venueOf(game, teamId), opponentId: opponentOf(game, teamId) });
 }
 
