@@ -1,4 +1,5 @@
 import type { Terms } from '@overline/core/markets';
+import type { PickFilters } from '@overline/core/picks/filters';
 import type { SampleWindow } from '@overline/core/samples/sample';
 import type { Sport } from '@overline/core/sports';
 
@@ -33,7 +34,7 @@ export const hrefs = {
     address(`/player/${id}`, { market, side, line, window, before }),
   game: (id: string, { team, market, side, line, window }: Chart & { team?: string } = {}) =>
     address(`/game/${id}`, { team, market, side, line, window }),
-  props: () => '/props',
+  props: (filters: PickFilters = {}) => address('/props', { ...filters }),
   trackRecord: () => '/track-record',
   search: () => '/search',
   settings: () => '/settings',

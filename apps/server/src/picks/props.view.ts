@@ -1,8 +1,9 @@
 import type { QueryOf, ResponseOf } from '@overline/core/api/call';
 import { PROPS_PAGE_SIZE, type getProps } from '@overline/core/api/picks';
-import { MARKET_KEYS, MARKETS } from '@overline/core/markets';
+import { MARKET_KEYS } from '@overline/core/markets';
 import { compareNames } from '@overline/core/names';
 import { pricesAt } from '@overline/core/odds/best-odds';
+import { passesFilters } from '@overline/core/picks/filters';
 import { sortProps } from '@overline/core/picks/ranking';
 import { gameRef } from '../league/refs.ts';
 import { sharedRead } from '../league/shared-read.ts';
@@ -19,18 +20,12 @@ const readProps = sharedRead('odds', async (snapshot, league) =>
 
 export async function propsView(
   snapshot: Snapshot,
-  { sport, sort, gameId, group, market, side, book, page }: QueryOf<typeof getProps>,
+  { sport, sort, book, page, ...filters }: QueryOf<typeof getProps>,
 ): Promise<ResponseOf<typeof getProps>> {
   const league = await snapshot.league(sport);
   const all = await readProps(snapshot, league);
   const matching = all
-    .filter(
-      (prop) =>
-        (!gameId || prop.gameId === gameId) &&
-        (!group || MARKETS[prop.market].group === group) &&
-        (!market || prop.market === market) &&
-        (!side || prop.side === side),
-    )
+    .filter((prop) => passesFilters(prop, filters))
     .flatMap((prop) => {
       const price = prop.prices.find((offered) => !book || offered.book === book);
       return price ? [{ ...prop, price }] : [];
