@@ -1,4 +1,3 @@
-import { LANGUAGES, type Language } from '@overline/core/api/accounts';
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -7,6 +6,7 @@ import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PALETTES, type Scheme } from '../../constants/colors';
 import { LanguageContext } from '../../hooks/use-t';
 import { SchemeContext } from '../../hooks/use-theme';
+import { chooseLanguage } from '../../locales/language';
 import { usePreferences } from '../../store/preferences';
 
 function useChosenScheme(): Scheme {
@@ -24,18 +24,10 @@ function useChosenScheme(): Scheme {
   return scheme;
 }
 
-/** "System" is the first of the phone's languages that the app speaks. */
-function useChosenLanguage(): Language {
-  const locale = usePreferences((state) => state.locale);
-  const [system = 'en'] = useLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((language) => language === languageCode),
-  );
-  return locale === 'system' ? system : locale;
-}
-
 export function PreferencesProvider({ children }: { children: ReactNode }) {
   const scheme = useChosenScheme();
-  const language = useChosenLanguage();
+  const locale = usePreferences((state) => state.locale);
+  const language = chooseLanguage(locale, useLocales());
   return (
     <SchemeContext value={scheme}>
       <LanguageContext value={language}>

@@ -37,8 +37,9 @@ function BannerCard({ banner }: { banner: Banner }) {
   }, [banner]);
 
   function act() {
-    dismissBanner(banner);
+    // In this order, since what a banner offers may end as it leaves.
     action?.onPress();
+    dismissBanner(banner);
   }
 
   return (

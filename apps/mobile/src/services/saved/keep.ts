@@ -1,0 +1,32 @@
+import { hasRoom } from '@overline/core/accounts/gating';
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { editQueue, ownQueue } from '../../store/save-queue';
+import { sportsUnlockedNow, useSession } from '../../store/session';
+import { signInThen } from '../account/sign-in-errand';
+import { keyOf, kindOf, withSport, type Item } from './items';
+import { cachedItems, loadList } from './lists';
+import { confirmAdded, offerUndo, openLimitPaywall } from './messages';
+import { enqueue, withChanges, type Change } from './queue';
+
+function add(item: Item): void {
+  const kind = kindOf(item);
+  const kept = withChanges(kind, cachedItems(kind), ownQueue());
+  const others = kept.filter((other) => keyOf(other) !== keyOf(item));
+  if (!hasRoom(kind, withSport(item).sport, others.map(withSport), sportsUnlockedNow()))
+    return openLimitPaywall(item);
+  editQueue((queue) => enqueue(queue, { id: randomUUID(), action: 'add', item, held: false }));
+  confirmAdded(item, onlineManager.isOnline());
+}
+
+/** Saves a pick or stars a player, by way of Sign-in or the Paywall where one is needed. */
+export function keepItem(item: Item): void {
+  if (useSession.getState().account) add(item);
+  else signInThen(kindOf(item), () => void loadList(kindOf(item)).then(() => add(item)));
+}
+
+export function removeItem(item: Item): void {
+  const change: Change = { id: randomUUID(), action: 'remove', item, held: true };
+  editQueue((queue) => enqueue(queue, change));
+  offerUndo(change);
+}
