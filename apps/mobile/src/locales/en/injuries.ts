@@ -1,1 +1,15 @@
-export const injuries = {} as const;
+export const injuries = {
+  title: 'Injuries',
+  doubtful: 'Doubtful',
+  reported: 'Reported %{day}',
+  forGame: 'For %{day}',
+  fillsIn: 'Fills in: %{name}',
+  team: 'Team',
+  allTeams: 'All teams',
+  players: { one: '%{count} player', other: '%{count} players' },
+  noneTitle: 'No injuries reported',
+  none: 'Players appear here as soon as their team lists them.',
+  noMatchTitle: 'Nobody is listed',
+  noMatch: 'No player on the reports fits these filters.',
+  showAll: 'Show all injuries',
+} as const;
