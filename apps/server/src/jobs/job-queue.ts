@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { BeforeApplicationShutdown } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import type { Database } from '../database/database.ts';
@@ -18,6 +19,7 @@ export type JobName = keyof typeof SCHEDULES;
 
 export class JobQueue implements BeforeApplicationShutdown {
   private readonly handlers = new Map<JobName, () => Promise<unknown>>();
+  private stopping = false;
 
   private constructor(
     private readonly boss: PgBoss,
@@ -61,6 +63,7 @@ export class JobQueue implements BeforeApplicationShutdown {
   }
 
   beforeApplicationShutdown(): Promise<void> {
+    this.stopping = true;
     return this.boss.stop();
   }
 
@@ -73,10 +76,17 @@ export class JobQueue implements BeforeApplicationShutdown {
       failure = describeFailure(error);
     }
     const run = { name, finishedAt: Date.now(), failure };
+    if (failure !== null) await this.waitOutOutage();
     await this.database.db
       .insert(jobRuns)
       .values(run)
       .onConflictDoUpdate({ target: jobRuns.name, set: run });
     if (failure !== null) throw new Error(failure);
+  }
+
+  /** pg-boss retries a job promptly only if it can record the failure. */
+  private async waitOutOutage(): Promise<void> {
+    const answer = () => this.database.pool.query('select 1').catch(() => null);
+    while (!this.stopping && !(await answer())) await setTimeout(1000);
   }
 }

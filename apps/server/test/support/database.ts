@@ -3,7 +3,7 @@ import pg from 'pg';
 
 const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';
 
-async function onServer(statement: string) {
+export async function onServer(statement: string) {
   const client = new pg.Client(SERVER_URL);
   await client.connect().catch((error) => {
     throw new Error(
