@@ -132,5 +132,5 @@ export const entryId = ({ key, name }: Entry) => key ?? name;
 export const boardId = (board: Omit<BoardRecord, 'lines'>) =>
   `${board.gameId}|${board.market}|${board.alternate}|${board.book}|${board.updatedAt}`;
 
-/** A typed set grows row by row, where a publisher's is replaced whole. */
+/** A typed row adds its cells to the one before, where a publisher's replaces it. */
 export const isTyped = (kind: SetKind) => kind === 'typed' || kind === 'sheet';

@@ -41,6 +41,8 @@ const PROPER_NAMES = new Map(
   BOOKS.flatMap((names) => names.map((name) => [foldBook(name), names[0]] as const)),
 );
 
+export const isListedBook = (name: string) => PROPER_NAMES.has(foldBook(name));
+
 /** A book that is not listed keeps the name it came with; a bare key gets capitals. */
 export function bookName(key: string, title = key): string {
   const known = PROPER_NAMES.get(foldBook(key)) ?? PROPER_NAMES.get(foldBook(title));

@@ -5,7 +5,7 @@ import { oddsBoards, oddsNames } from '../../database/schema/odds.ts';
 import { idsAround, meantGame } from '../matching/quoted-game.ts';
 import { boardId, type BoardRecord } from '../records.ts';
 import { among, sameAs } from './bulk.ts';
-import { BOARD_KEY, storeBoards, type PlacedBoard } from './store-boards.ts';
+import { BOARD_KEY, storeBoards, withOneSpelling, type PlacedBoard } from './store-boards.ts';
 import { emptyTally } from './tally.ts';
 import type { Write } from './write.ts';
 
@@ -78,13 +78,11 @@ export async function placeBoards(
   const meant = await readMeant(write, new Set(idsOf([...changedGames, ...loaded])));
   const phantoms = new Set([...meant.keys()].filter((id) => meant.get(id) !== id));
   const moved = await moveStored(write, meant, phantoms);
-  const stored = await storeBoards(
+  const arriving = await withOneSpelling(
     write,
-    firstOfEach(
-      loaded.map((board) => placed(board, meant)),
-      boardId,
-    ),
+    loaded.map((board) => placed(board, meant)),
   );
+  const stored = await storeBoards(write, firstOfEach(arriving, boardId));
   const boards = [...moved.boards, ...stored];
   const gameIds = new Set([
     ...idsOf([...changedGames, ...boards]),

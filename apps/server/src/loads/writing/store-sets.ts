@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { sourceSets } from '../../database/schema/loads.ts';
 import { lookupsOf } from '../matching/directory.ts';
+import { nameForm } from '../matching/name-forms.ts';
 import { mergeEntry } from '../merge.ts';
 import {
   entryId,
@@ -19,6 +20,18 @@ export const SET_KEY = ['teamId', 'slot', 'kind', 'edition'] as const;
 const { teamId, slot, kind, edition } = sourceSets;
 export const SET_KEY_COLUMNS = { teamId, slot, kind, edition };
 
+/** Whether a held row that is not among these comes after one of them, and may be the same player's. */
+function isOverruled(held: readonly Entry[], entries: readonly Entry[]): boolean {
+  const loaded = new Set(entries.map(entryId));
+  const passed = new Set<string>();
+  return held.some((entry) => {
+    const { lookups } = nameForm(entry.name);
+    if (!loaded.has(entryId(entry))) return lookups.some((lookup) => passed.has(lookup));
+    for (const lookup of lookups) passed.add(lookup);
+    return false;
+  });
+}
+
 /** A set's entries after this load, or nothing where they stay as they are. */
 function nextEntries(tally: Tally, held: readonly Entry[], loaded: SetRecord): Entry[] | undefined {
   const typed = isTyped(loaded.kind);
@@ -31,7 +44,13 @@ function nextEntries(tally: Tally, held: readonly Entry[], loaded: SetRecord): E
     if (differs(tally, before, next)) changes++;
     return next;
   });
-  if (typed) return changes ? [...others.values(), ...entries] : undefined;
+  // A report is always whole. Other rows that lack most of the team's are an excerpt, not a new copy.
+  const isExcerpt = loaded.kind !== 'report' && others.size > held.length / 2;
+  if (typed || isExcerpt) {
+    // The newest rows go last, where they beat another spelling of the same player.
+    const all = [...others.values(), ...entries];
+    return changes || (typed && isOverruled(held, entries)) ? all : undefined;
+  }
   tally.removed += others.size;
   return changes || others.size ? entries : undefined;
 }
