@@ -66,6 +66,7 @@ export async function writeGradeChanges(
     ), queued as (
       insert into deliveries (notice_id, token_hash)
       select id, token_hash from noticed join sessions using (user_id) where push_token is not null
+      for key share of sessions -- Passes over a session that signs out meanwhile.
     )
     select count(*)::int from graded where moved`);
   return rows[0]?.count ?? 0;
