@@ -1,6 +1,10 @@
 export const SPORTS = ['nfl', 'nba'] as const;
 export type Sport = (typeof SPORTS)[number];
 
+export function otherSport(sport: Sport): Sport {
+  return sport === 'nfl' ? 'nba' : 'nfl';
+}
+
 /** Every team, player and game id begins with its sport. */
 export function sportOfId(id: string): Sport | undefined {
   return SPORTS.find((sport) => id.startsWith(`${sport}-`));

@@ -1,1 +1,27 @@
-export const props = {} as const;
+export const props = {
+  title: 'All props',
+  count: { one: '%{count} prop', other: '%{count} props' },
+  sort: 'Sort by',
+  sortedBy: {
+    l5: 'by hit rate, last 5',
+    l10: 'by hit rate, last 10',
+    l20: 'by hit rate, last 20',
+    season: 'by hit rate this season',
+    odds: 'highest odds first',
+  },
+  market: 'Market',
+  allMarkets: 'All markets',
+  book: 'Sportsbook',
+  allBooks: 'Best odds of all books',
+  noMatchTitle: 'No props match',
+  noMatch: 'No line on offer passes all of these filters.',
+  noLines: 'Props appear once sportsbooks post lines for the next games.',
+  locked: {
+    title: 'Every main line, in one list',
+    sort: 'Sort by last 5, 10 or 20, season or odds',
+    filter: 'Narrow by game, market and over or under',
+    book: 'See the best odds, or just your sportsbook’s',
+    text: 'All props is part of Premium',
+    unlock: 'Unlock all props',
+  },
+} as const;

@@ -1,1 +1,28 @@
-export const record = {} as const;
+export const record = {
+  title: 'Track record',
+  period: 'Period',
+  periods: { week: '7 days', month: '30 days', season: 'Season' },
+  breakdown: 'Breakdown',
+  breakdowns: { day: 'By day', market: 'By market' },
+  hit: 'Hit',
+  verdicts: {
+    above: 'Our picks hit more often than their odds needed to break even.',
+    level: 'Our picks hit about as often as their odds needed to break even.',
+    below: 'Our picks hit less often than their odds needed to break even.',
+  },
+  luck: 'Over this many picks, luck alone can make a gap that size.',
+  method:
+    'Each pick counts once, at the odds it had when its game started. Losses stay in, and past results promise nothing.',
+  voids: { one: '%{count} void', other: '%{count} void' },
+  pending: { one: '%{count} pending', other: '%{count} pending' },
+  notCounted: 'Not counted: %{picks}.',
+  breakEvenAt: 'Break-even %{percent}',
+  hits: 'Hits',
+  misses: 'Misses',
+  chart: 'Hits and misses by day, from %{first} to %{last}',
+  earlier: 'Earlier day',
+  later: 'Later day',
+  emptyTitle: 'No results yet',
+  empty: 'A pick joins the record when its game starts. None has in this period.',
+  seeSeason: 'See the season',
+} as const;

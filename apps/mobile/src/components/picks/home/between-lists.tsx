@@ -1,0 +1,93 @@
+import { lastDailyRun } from '@overline/core/picks/daily-run';
+import type { ShownList } from '@overline/core/picks/list-state';
+import { otherSport, type Sport } from '@overline/core/sports';
+import { easternDay } from '@overline/core/time';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants/layout';
+import { useFormat } from '../../../hooks/use-format';
+import { useNow } from '../../../hooks/use-now';
+import { useT } from '../../../hooks/use-t';
+import { hrefs } from '../../../navigation/hrefs';
+import { setSport } from '../../../store/preferences';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+
+interface Props {
+  sport: Sport;
+  list: ShownList;
+}
+
+/** Why no pick is still to come, when to come back, and where to go meanwhile. */
+function useWait({ sport, list: { seasonOver, nextGameAt } }: Props) {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const nextGames = nextGameAt && t('picks.noLines.nextGames', { when: format.moment(nextGameAt) });
+  if (seasonOver || !nextGameAt) {
+    const other = otherSport(sport);
+    return {
+      icon: 'trophy-outline',
+      title: t('picks.seasonOver.title'),
+      text: [t('picks.seasonOver.text'), nextGames].filter(Boolean).join(' '),
+      action: { label: t(`picks.seasonOver.switchTo.${other}`), onPress: () => setSport(other) },
+    } as const;
+  }
+  const start = Date.parse(nextGameAt);
+  const morning = lastDailyRun(start);
+  const comeBack =
+    morning > now
+      ? t('picks.noLines.comeBackAt', { when: format.time(morning) })
+      : t('picks.noLines.comeBack');
+  return {
+    icon: 'time-outline',
+    title: t('picks.noLines.title'),
+    text: `${nextGames} ${comeBack}`,
+    action: {
+      label: t('picks.noLines.seeGames'),
+      onPress: () => router.navigate(hrefs.games(easternDay(start))),
+    },
+  } as const;
+}
+
+/** In the place of a list, where there has never been one. */
+export function NoPicks(props: Props) {
+  const { action, ...words } = useWait(props);
+  return (
+    <EmptyState {...words}>
+      <Button {...action} />
+    </EmptyState>
+  );
+}
+
+/** Above the last list, once all of its games have started. */
+export function PlayedNotice(props: Props) {
+  const { icon, title, text, action } = useWait(props);
+  return (
+    <Card onPress={action.onPress} style={styles.notice}>
+      <Row gap={10}>
+        <Icon name={icon} size={24} />
+        <View style={styles.words}>
+          <Text variant="title">{title}</Text>
+          <Text variant="caption" color="muted">
+            {text}
+          </Text>
+          <Row gap={2} style={styles.action}>
+            <Text variant="control">{action.label}</Text>
+            <Icon name="chevron-forward" size={14} />
+          </Row>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: SPACE.xs },
+  words: { flex: 1 },
+  action: { marginTop: SPACE.xs },
+});
