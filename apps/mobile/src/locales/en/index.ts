@@ -1,5 +1,6 @@
 import { account } from './account';
 import { age } from './age';
+import { chart } from './chart';
 import { common } from './common';
 import { defense } from './defense';
 import { games } from './games';
@@ -21,6 +22,7 @@ export const en = {
   ...glossary,
   account,
   age,
+  chart,
   defense,
   games,
   injuries,

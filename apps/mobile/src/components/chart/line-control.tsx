@@ -1,0 +1,121 @@
+import { LINE_STEP, lineLimits } from '@overline/core/chart/lines';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { FONT_SCALE } from '../../constants/typography';
+import { useChart, type SampleProps } from '../../hooks/chart/use-chart';
+import { useChartWords } from '../../hooks/chart/use-chart-words';
+import { useLineMover } from '../../hooks/chart/use-line-mover';
+import { makeStyles } from '../../hooks/use-theme';
+import { AlertText } from '../ui/alert-text';
+import { Icon } from '../ui/icon';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/row';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+import { LineField } from './line-field';
+import { LineSlider } from './line-slider';
+
+interface StepProps {
+  way: 'lower' | 'raise';
+  disabled: boolean;
+  moveBy: (change: number) => void;
+}
+
+const Step = memo(function Step({ way, disabled, moveBy }: StepProps) {
+  const { t } = useChartWords();
+  return (
+    <IconButton
+      icon={way === 'raise' ? 'add' : 'remove'}
+      color="page"
+      label={t(`chart.${way}`)}
+      disabled={disabled}
+      onPress={() => moveBy(way === 'raise' ? LINE_STEP : -LINE_STEP)}
+      style={useStyles().step}
+    />
+  );
+});
+
+const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
+
+/** Names the line that the chart began with, and leads back to it. */
+const HomeLine = memo(function HomeLine({
+  sample,
+  choose,
+  moved,
+}: SampleProps & { moved: boolean }) {
+  const styles = useStyles();
+  const { t, words } = useChartWords();
+  const { source } = sample.home;
+  const line = words.line(sample.market, sample.home.line);
+  const color = moved ? 'text' : 'muted';
+  return (
+    <Touchable
+      label={t(`chart.home.${source}.back`, { line })}
+      onPress={() => choose({ line: undefined })}
+      style={styles.home}
+    >
+      <Row gap={2}>
+        {moved && <Icon name="arrow-undo" size={12} />}
+        <Text variant="control" color={color} {...fitted}>
+          {line}
+        </Text>
+      </Row>
+      <Text variant="small" color={color} {...fitted}>
+        {t(`chart.home.${source}.name`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** Step buttons, a field and a slider for the line. A moneyline has no line to move. */
+export function LineControl() {
+  const styles = useStyles();
+  const { t, words } = useChartWords();
+  const { sample, terms, choose } = useChart();
+  const { market, line } = terms;
+  const { moveTo, moveBy } = useLineMover(market, line, choose);
+  // The complaint lasts until the line moves.
+  const [refusedAt, setRefusedAt] = useState<number | null>(null);
+  if (refusedAt !== null && refusedAt !== line) setRefusedAt(null);
+  if (market === 'moneyline') return null;
+
+  const { least, most } = lineLimits(market);
+  return (
+    <View style={styles.card}>
+      <View style={styles.row}>
+        <Step way="lower" disabled={line <= least} moveBy={moveBy} />
+        <LineField
+          key={market}
+          market={market}
+          line={line}
+          onChange={(typed) => choose({ line: typed })}
+          onRefuse={setRefusedAt}
+        />
+        <Step way="raise" disabled={line >= most} moveBy={moveBy} />
+        <LineSlider
+          span={sample.span}
+          line={line}
+          text={words.line(market, line)}
+          onChange={moveTo}
+        />
+        <HomeLine sample={sample} choose={choose} moved={line !== sample.home.line} />
+      </View>
+      {refusedAt !== null && (
+        <AlertText
+          text={t('chart.badLine', {
+            least: words.line(market, least),
+            most: words.line(market, most),
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: SPACE.xs, padding: 6, borderRadius: RADIUS.card, backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  step: { borderRadius: RADIUS.card, backgroundColor: colors.text },
+  home: { minWidth: 48, alignItems: 'center' },
+}));

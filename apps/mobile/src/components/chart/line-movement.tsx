@@ -1,0 +1,98 @@
+import type { Offer } from '@overline/core/api/common';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import { FONTS } from '../../constants/typography';
+import { useChartWords } from '../../hooks/chart/use-chart-words';
+import { useColumn } from '../../hooks/use-column';
+import { useTheme } from '../../hooks/use-theme';
+import { ListRow } from '../ui/list-row';
+import { Row } from '../ui/row';
+import { Text } from '../ui/text';
+import { GUTTER, heightOf } from './geometry';
+import { Section } from './section';
+
+const FLOOR = 70;
+const HEIGHT = FLOOR + 10;
+
+function Steps({ offer: { market, movement, oddsUpdatedAt } }: { offer: Offer }) {
+  const { colors } = useTheme();
+  const { format, words } = useChartWords();
+  const { width } = useColumn();
+  const room = width - GUTTER;
+  const lines = movement.map(({ line }) => line);
+  const times = [...movement.map(({ at }) => at), oddsUpdatedAt].map((at) => Date.parse(at));
+  const [from, until] = [Math.min(...times), Math.max(...times)];
+  const scale = { least: Math.min(...lines), most: Math.max(...lines), floor: FLOOR };
+  const ends = [scale.least, scale.most];
+  const steps = movement.map(({ at, line }, place) => {
+    const x = (room * (Date.parse(at) - from)) / (until - from);
+    return place ? `H${x}V${heightOf(scale, line)}` : `M0 ${heightOf(scale, line)}`;
+  });
+  const told = movement.map(({ at, line }) => `${format.moment(at)}: ${words.line(market, line)}`);
+  return (
+    <View accessible role="img" aria-label={told.join('; ')}>
+      <Svg width={width} height={HEIGHT}>
+        <Path
+          d={ends.map((line) => `M0 ${heightOf(scale, line)}H${room}`).join('')}
+          stroke={colors.track}
+        />
+        <Path
+          d={`${steps.join('')}H${room}`}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        <Circle cx={room} cy={heightOf(scale, lines.at(-1) ?? 0)} r={4} fill={colors.text} />
+        {ends.map((line) => (
+          <SvgText
+            key={line}
+            x={width}
+            y={heightOf(scale, line) + 4}
+            textAnchor="end"
+            fontFamily={FONTS.regular}
+            fontSize={12}
+            fill={colors.muted}
+          >
+            {words.line(market, line)}
+          </SvgText>
+        ))}
+      </Svg>
+      <Row spread style={{ width: room }}>
+        {[from, until].map((moment) => (
+          <Text key={moment} variant="small" color="muted">
+            {format.moment(moment)}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+/** How the main line has moved since it opened. A moneyline's and a touchdown's never do. */
+export const LineMovement = memo(function LineMovement({ offer }: { offer: Offer }) {
+  const { t, format, words } = useChartWords();
+  const { market, movement } = offer;
+  const [first, last] = [movement[0], movement.at(-1)];
+  if (!first || !last || market === 'moneyline' || market === 'td') return null;
+  const opened = words.line(market, first.line);
+  if (first === last) {
+    return (
+      <Section title={t('chart.movement')}>
+        <ListRow
+          color="muted"
+          title={t('chart.unmoved', { line: opened, when: format.moment(first.at) })}
+        />
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title={t('chart.movement')}
+      note={t('chart.moved', { opened, now: words.line(market, last.line) })}
+    >
+      <Steps offer={offer} />
+    </Section>
+  );
+});

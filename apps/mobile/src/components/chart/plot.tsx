@@ -1,0 +1,99 @@
+import { standingOf } from '@overline/core/chart/lines';
+import type { ChartSample } from '@overline/core/chart/model';
+import type { Terms } from '@overline/core/markets';
+import { judge } from '@overline/core/samples/hit-rate';
+import { useMemo } from 'react';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { FONTS } from '../../constants/typography';
+import { useT } from '../../hooks/use-t';
+import { useTheme } from '../../hooks/use-theme';
+import { Axes, BarCaptions, BarValues, SeasonStart } from './bar-labels';
+import {
+  barOutline,
+  CHART_HEIGHT,
+  GUTTER,
+  heightOf,
+  middleOf,
+  type Columns,
+  type Scale,
+} from './geometry';
+import { STANDING_COLORS } from './tones';
+import { VerdictDots } from './verdict-dot';
+
+interface Props {
+  sample: ChartSample;
+  terms: Terms;
+  columns: Columns;
+  scale: Scale;
+  lineY: number;
+  /** The place of the bar whose game is shown, or −1. */
+  opened: number;
+}
+
+/** A bar this short has its value over it, where the word for a push would go. */
+const SHORT_BAR = 22;
+
+/** The drawing. All bars of a colour are one path, so a hundred cost little more than ten. */
+export function Plot({ sample, terms, columns, scale, lineY, opened }: Props) {
+  const t = useT();
+  const { colors } = useTheme();
+  const { room, slot, floor, density } = columns;
+  const bars = useMemo(
+    () =>
+      sample.bars.map(({ value }, place) => ({
+        value,
+        x: middleOf(columns, place),
+        outline: barOutline(columns, scale, place, value),
+      })),
+    [sample, columns, scale],
+  );
+  const standing = (kind: string) => bars.filter(({ value }) => standingOf(value, terms) === kind);
+  const pushY = lineY - (heightOf(scale, 0) - lineY < SHORT_BAR ? 23 : 5);
+  const layout = { sample, columns };
+  return (
+    <Svg width={room + GUTTER} height={CHART_HEIGHT} aria-hidden>
+      {opened >= 0 && (
+        <Rect
+          x={middleOf(columns, opened - 0.5)}
+          width={slot}
+          height={density === 'dense' ? floor + 16 : CHART_HEIGHT}
+          rx={Math.min(6, slot / 4)}
+          fill={density === 'dense' ? colors.text : colors.track}
+        />
+      )}
+      {density === 'dense' ? <Axes {...layout} scale={scale} /> : <BarCaptions {...layout} />}
+      <SeasonStart {...layout} />
+      {Object.entries(STANDING_COLORS).map(([kind, color]) => (
+        <Path
+          key={kind}
+          testID={`bars-${kind}`}
+          d={standing(kind)
+            .map(({ outline }) => outline)
+            .join('')}
+          fill={colors[color]}
+        />
+      ))}
+      <Path d={`M0 ${lineY}h${room + GUTTER / 2}`} stroke={colors.text} strokeWidth={1.5} />
+      {density !== 'dense' && <BarValues {...layout} scale={scale} />}
+      {density === 'roomy' &&
+        standing('push').map(({ x }) => (
+          <Text
+            key={x}
+            x={x}
+            y={pushY}
+            textAnchor="middle"
+            fontFamily={FONTS.medium}
+            fontSize={9}
+            fill={colors.muted}
+          >
+            {t('verdicts.push').toUpperCase()}
+          </Text>
+        ))}
+      <VerdictDots
+        marks={bars.map(({ x, value }) => ({ x, verdict: judge(value, terms) }))}
+        y={floor + 11}
+        radius={Math.min(4.5, Math.floor(slot * 3.5) / 8)}
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,137 @@
+import type { Teammate } from '@overline/core/api/players';
+import { filteredGames, NO_FILTERS } from '@overline/core/chart/filters';
+import { valuesOf } from '@overline/core/chart/model';
+import type { Terms } from '@overline/core/markets';
+import { shortName } from '@overline/core/names';
+import { mean } from '@overline/core/numbers';
+import { hitRate } from '@overline/core/samples/hit-rate';
+import { isPosition, type Position } from '@overline/core/sports';
+import { teamById } from '@overline/core/teams/teams';
+import { useSettledChart, type Chart } from '../../hooks/chart/use-chart';
+import { useChartWords } from '../../hooks/chart/use-chart-words';
+import type { PlayerData } from '../../hooks/player/use-player';
+import { useT } from '../../hooks/use-t';
+import { Section } from '../chart/section';
+import { rateColor } from '../chart/tones';
+import { StatusBadge } from '../ui/badge';
+import { Disc } from '../ui/disc';
+import { ListRow } from '../ui/list-row';
+import { Text } from '../ui/text';
+
+const DISC = 32;
+/** Places count from the nearer end of the table, so none reaches 21st. */
+const ORDINALS: Record<number, 'second' | 'third'> = { 2: 'second', 3: 'third' };
+
+type Defense = NonNullable<PlayerData['matchup']>;
+
+function DefenseRow({
+  defense,
+  position,
+  terms,
+}: {
+  defense: Defense;
+  position: Position;
+  terms: Terms;
+}) {
+  const { t, format } = useChartWords();
+  const { market, side } = terms;
+  const { teamId, lastSeason } = defense;
+  const allowed = defense.allowed.find((row) => row.market === market);
+  const disc = <Disc teamId={teamId} size={DISC} />;
+  const team = teamById(teamId).abbr;
+  if (!allowed || market === 'moneyline')
+    return (
+      <ListRow
+        left={disc}
+        title={t('player.defense', { team })}
+        caption={t('common.notAvailable')}
+      />
+    );
+
+  const { avgAllowed, rank, of } = allowed;
+  const generous = rank > of / 2;
+  const place = generous ? of + 1 - rank : rank;
+  const extreme = generous === (side !== 'under') ? 'green' : 'red';
+  const end = generous ? 'most' : 'fewest';
+  const ordinal = t(`player.ordinals.${ORDINALS[place] ?? 'other'}`, { place });
+  const amount = t(`markets.${market}.phrase`, { terms: format.average(avgAllowed) });
+  return (
+    <ListRow
+      left={disc}
+      title={t('player.allows', { team, amount })}
+      caption={t(lastSeason ? 'player.lastSeason' : 'player.thisSeason', {
+        players: t(`positions.${position}.plural`),
+      })}
+      right={
+        <Text variant="value" color={place <= of / 3 ? extreme : 'text'}>
+          {place === 1 ? t(`player.${end}.top`) : t(`player.${end}.ranked`, { place: ordinal })}
+        </Text>
+      }
+    />
+  );
+}
+
+function AbsenceRow({
+  mate,
+  chart,
+  onChart,
+}: {
+  mate: Teammate;
+  chart: Chart;
+  onChart: () => void;
+}) {
+  const { t, format } = useChartWords();
+  const { sample, terms, choose } = chart;
+  const values = (presence: 'with' | 'without') =>
+    valuesOf(filteredGames(sample.subject, terms.market, { [presence]: mate.id }));
+  const without = values('without');
+  const rate = hitRate(without, terms);
+  const averages = {
+    without: format.average(mean(without)),
+    with: format.average(mean(values('with'))),
+  };
+
+  function chartThem() {
+    choose({ ...NO_FILTERS, without: mate.id, window: 'all' });
+    onChart();
+  }
+
+  return (
+    <ListRow
+      left={<Disc teamId={mate.teamId} name={mate.name} size={DISC} />}
+      title={t('chart.without.named', { name: shortName(mate.name) })}
+      badge={<StatusBadge status={mate.status} />}
+      caption={format.dotted(
+        mate.position,
+        mate.starter && t('chart.starter'),
+        without.length > 0 && t('player.averages', averages),
+      )}
+      right={
+        <Text variant={rate.sample ? 'value' : 'caption'} color={rateColor(rate)}>
+          {format.hitRate(rate)}
+        </Text>
+      }
+      {...(without.length > 0 && { chevron: true, onPress: chartThem })}
+    />
+  );
+}
+
+/** What could make the next game different: the defense he faces, and the teammates who are out. */
+export function Matchup({ data, onChart }: { data: PlayerData; onChart: () => void }) {
+  const t = useT();
+  const chart = useSettledChart();
+  const { matchup, teammates, nextGame } = data;
+  const { sport, position } = data.player;
+  const absent = teammates.filter((mate) => mate.out && mate.with.length > 0);
+  if (!nextGame || (!matchup && !absent.length)) return null;
+  return (
+    <Section title={t('player.matchup')}>
+      {matchup && isPosition(sport, position) && (
+        <DefenseRow defense={matchup} position={position} terms={chart.terms} />
+      )}
+      {absent.map((mate) => (
+        <AbsenceRow key={mate.id} mate={mate} chart={chart} onChart={onChart} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,96 @@
+import type { GameRef, PlayerRef } from '@overline/core/api/common';
+import { clamp } from '@overline/core/chart/lines';
+import { shownState } from '@overline/core/league/game';
+import { teamById } from '@overline/core/teams/teams';
+import { StyleSheet, View } from 'react-native';
+import { FONT_SCALE, TYPE } from '../../constants/typography';
+import { useColumn } from '../../hooks/use-column';
+import { useFormat } from '../../hooks/use-format';
+import { useNow } from '../../hooks/use-now';
+import { useT } from '../../hooks/use-t';
+import { StatusBadge } from '../ui/badge';
+import { Disc } from '../ui/disc';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/row';
+import { TeamHeader } from '../ui/team-header';
+import { Text } from '../ui/text';
+
+/** What Back, the star and the gaps take from the column's width. */
+const CONTROLS = 78;
+/** A spaced capital's usual width, in font sizes. */
+const LETTER = 0.57;
+
+function nameSize(name: string, room: number) {
+  const fontSize = clamp(room / (name.length * LETTER), { least: 15, most: TYPE.banner.fontSize });
+  return { fontSize, lineHeight: fontSize * 1.35, letterSpacing: fontSize * 0.06 };
+}
+
+interface Props {
+  player: PlayerRef;
+  nextGame: GameRef | null;
+  favorite: boolean;
+  onToggleFavorite: () => void;
+}
+
+const onTeam = { color: 'onTeam', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
+
+function NextGame({ game, teamId }: { game: GameRef; teamId: string | null }) {
+  const t = useT();
+  const format = useFormat();
+  const state = shownState(game.state, Date.parse(game.startAt), useNow());
+  const when = state === 'scheduled' ? format.gameTime(game) : t(`gameStates.${state}`);
+  return (
+    <Text variant="caption" {...onTeam}>
+      {format.dotted(format.matchup(game, teamId), when)}
+    </Text>
+  );
+}
+
+export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: Props) {
+  const t = useT();
+  const format = useFormat();
+  const { width, narrow } = useColumn();
+  const { name, teamId, position, status } = player;
+  const team = teamId ? teamById(teamId) : undefined;
+  const disc = narrow ? 42 : 50;
+  const star = (
+    <IconButton
+      icon={favorite ? 'star' : 'star-outline'}
+      color="onTeam"
+      label={t('player.favorite')}
+      selected={favorite}
+      onPress={onToggleFavorite}
+    />
+  );
+  return (
+    <TeamHeader color={team?.color} right={star}>
+      <Row gap={10} style={styles.player}>
+        <Disc teamId={teamId} name={name} size={disc} ringed />
+        <View style={styles.words}>
+          <Text
+            variant="banner"
+            role="heading"
+            aria-level={1}
+            style={nameSize(name, width - CONTROLS - disc)}
+            {...onTeam}
+          >
+            {name}
+          </Text>
+          <Row gap={6} style={styles.standing}>
+            <Text variant="caption" {...onTeam}>
+              {format.dotted(position, team?.label ?? t('player.noTeam'))}
+            </Text>
+            {team && <StatusBadge status={status} onTeam />}
+          </Row>
+          {nextGame && <NextGame game={nextGame} teamId={teamId} />}
+        </View>
+      </Row>
+    </TeamHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { marginVertical: -4 },
+  words: { flex: 1 },
+  standing: { flexWrap: 'wrap', rowGap: 0 },
+});

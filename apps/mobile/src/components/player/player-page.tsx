@@ -1,0 +1,61 @@
+import type { SampledGame } from '@overline/core/samples/sample';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useRef, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSettledChart } from '../../hooks/chart/use-chart';
+import type { PlayerData } from '../../hooks/player/use-player';
+import { useT } from '../../hooks/use-t';
+import { ChartPanel } from '../chart/chart-panel';
+import { OddsSections } from '../chart/odds-sections';
+import { ListRow } from '../ui/list-row';
+import { ListScreen } from '../ui/list-screen';
+import type { ShownQuery } from '../ui/query-view';
+import { GameLogHeading, GameLogRow } from './game-log';
+import { InjuryNote } from './injury-note';
+import { Matchup } from './matchup';
+
+interface Props {
+  data: PlayerData;
+  query: ShownQuery;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+const renderGame = ({ item }: { item: SampledGame }) => <GameLogRow game={item} />;
+const gameKey = ({ entry }: SampledGame) => entry.gameId;
+
+const Page = memo(function Page({ data, log, ...screen }: Props & { log: SampledGame[] }) {
+  const t = useT();
+  const animated = !useReducedMotion();
+  const list = useRef<FlashListRef<SampledGame>>(null);
+  return (
+    <ListScreen
+      {...screen}
+      title={data.player.name}
+      listRef={list}
+      above={
+        <>
+          {data.injury && <InjuryNote injury={data.injury} />}
+          <ChartPanel />
+          <Matchup
+            data={data}
+            onChart={() => list.current?.scrollToOffset({ offset: 0, animated })}
+          />
+          <OddsSections />
+          <GameLogHeading />
+        </>
+      }
+      flush
+      data={log}
+      renderItem={renderGame}
+      keyExtractor={gameKey}
+      skeleton={null}
+      empty={<ListRow color="muted" title={t('common.noGames')} />}
+    />
+  );
+});
+
+/** The whole screen is the game log's list, so that only the games in view are drawn. */
+export function PlayerPage(props: Props) {
+  return <Page {...props} log={useSettledChart().sample.eligible} />;
+}

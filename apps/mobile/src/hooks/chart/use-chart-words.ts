@@ -1,0 +1,55 @@
+import type { Standing } from '@overline/core/chart/lines';
+import { MARKETS, type Market } from '@overline/core/markets';
+import type { LogEntry } from '@overline/core/samples/log';
+import type { Sport } from '@overline/core/sports';
+import { teamById } from '@overline/core/teams/teams';
+import { useMemo } from 'react';
+import type { Translate } from '../../locales/translate';
+import { useFormat, type Format } from '../use-format';
+import { useT } from '../use-t';
+
+const isMargin = (market: Market) => market === 'spread' || market === 'moneyline';
+const isMarket = (key: string): key is Market => key in MARKETS;
+
+function chartWords(t: Translate, format: Format) {
+  const unit = (market: Market) => t(isMargin(market) ? 'chart.margin' : `markets.${market}.short`);
+  return {
+    /** "PTS", "Margin". */
+    unit,
+    /** "24.5", or a spread's "+3.5". */
+    line: (market: Market, line: number) =>
+      market === 'spread' ? format.spread(line) : format.line(line),
+    /** A game's figure: "27", or a margin's "+7". */
+    value: (market: Market, value: number) =>
+      isMargin(market) ? format.odds(value) : format.line(value),
+    /** "@ NYK", or "LAL @ NYK" for a game that he played for another team. */
+    pairing: (entry: LogEntry, presentTeamId: string | null) =>
+      `${entry.teamId === presentTeamId ? '' : `${teamById(entry.teamId).abbr} `}${format.opponent(entry)}`,
+    standing: (standing: Standing) =>
+      t(standing === 'push' ? 'verdicts.push' : `chart.${standing}`),
+    /** "W 118–109". */
+    result({ teamScore: own, opponentScore: other }: LogEntry) {
+      if (own === null || other === null) return null;
+      const decided = own > other ? 'win' : 'loss';
+      return `${t(`results.${own === other ? 'tie' : decided}.short`)} ${format.record(own, other)}`;
+    },
+    /** "36 min", "54 snaps". */
+    usage: (sport: Sport, { usage }: LogEntry) =>
+      usage === null ? null : t(`chart.usage.${sport}.amount`, { count: Math.round(usage) }),
+    /** A combo's "27 PTS + 5 REB". */
+    parts(market: Market, { stats }: LogEntry) {
+      const { parts } = MARKETS[market];
+      const written = parts.flatMap((part) =>
+        isMarket(part) ? `${format.line(stats[part])} ${unit(part)}` : [],
+      );
+      return parts.length > 1 ? written.join(' + ') : null;
+    },
+  };
+}
+
+/** The app's words and formats, with the ways in which a chart writes its games. */
+export function useChartWords() {
+  const t = useT();
+  const format = useFormat();
+  return useMemo(() => ({ t, format, words: chartWords(t, format) }), [t, format]);
+}

@@ -1,0 +1,59 @@
+import {
+  chartModel,
+  chartSample,
+  type ChartModel,
+  type SampleChoice,
+} from '@overline/core/chart/model';
+import type { ChartSubject } from '@overline/core/chart/subject';
+import { createContext, use, useMemo, type Context, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useDebounced } from '../use-debounced';
+import { useChartAddress, type Choose } from './use-chart-address';
+
+export interface Chart extends ChartModel {
+  choose: Choose;
+}
+
+/** For parts that have no use for the line, and so rest while it moves. */
+export type SampleProps = Pick<Chart, 'sample' | 'choose'>;
+
+const SETTLE_DELAY = 90;
+
+const LiveChart = createContext<Chart | null>(null);
+const SettledChart = createContext<Chart | null>(null);
+
+interface Props {
+  /** A player, or a game's two teams. */
+  subjects: readonly [ChartSubject, ...ChartSubject[]];
+  children: ReactNode;
+}
+
+/** Holds a chart's state, so that a change renders only the parts that read it. */
+export function ChartProvider({ subjects, children }: Props) {
+  const [{ team, side, line, ...others }, choose] = useChartAddress();
+  const subject = subjects.find(({ teamId }) => teamId === team) ?? subjects[0];
+  const sampleChoice = useShallow((choice: SampleChoice) => choice)(others);
+  const sample = useMemo(() => chartSample(subject, sampleChoice), [subject, sampleChoice]);
+  const chart = useMemo(
+    () => ({ ...chartModel(sample, { side, line }), choose }),
+    [sample, side, line, choose],
+  );
+  const settled = useDebounced(chart, SETTLE_DELAY);
+  return (
+    <LiveChart value={chart}>
+      <SettledChart value={settled}>{children}</SettledChart>
+    </LiveChart>
+  );
+}
+
+function useProvided(context: Context<Chart | null>): Chart {
+  const chart = use(context);
+  if (!chart) throw new Error('A part of a chart needs a ChartProvider above it.');
+  return chart;
+}
+
+/** The chart as it is now, for what must follow a finger. */
+export const useChart = () => useProvided(LiveChart);
+
+/** The chart once it has come to rest, for everything else. */
+export const useSettledChart = () => useProvided(SettledChart);
