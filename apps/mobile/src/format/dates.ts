@@ -5,9 +5,10 @@ import type { Translate } from '../locales/translate';
 
 /** An ISO string from the API, or milliseconds. */
 type Moment = string | number;
-type Pattern = 'time' | 'weekday' | 'day' | 'dayWithYear' | 'longDay' | 'numericDay';
+type Pattern = 'time' | 'weekday' | 'day' | 'dayWithYear' | 'longDay' | 'numericDay' | 'month';
 
 const millis = (moment: Moment) => new Date(moment).getTime();
+const capitalized = (text: string) => text.replace(/^./, (first) => first.toUpperCase());
 
 /** All times and days are US Eastern, wherever the phone is. */
 export function dateFormats(t: Translate, language: Language, today: string) {
@@ -41,8 +42,9 @@ export function dateFormats(t: Translate, language: Language, today: string) {
     /** "Jan 5", with the year where it could be mistaken. */
     day: shortDay,
     /** "Thursday, January 7". */
-    longDay: (day: string) =>
-      writeDay(day, 'longDay').replace(/^./, (first) => first.toUpperCase()),
+    longDay: (day: string) => capitalized(writeDay(day, 'longDay')),
+    /** "January 2027". */
+    month: (day: string) => capitalized(writeDay(day, 'month')),
     /** "12/18". */
     numericDay: (day: string) => writeDay(day, 'numericDay'),
     onDay,

@@ -6,7 +6,8 @@ import type { Snapshot } from '../league/snapshots.ts';
 import { matchupView } from './matchup.ts';
 import { readTeamOdds } from './team-odds.ts';
 
-const STRIP_DAYS = 60;
+/** The whole of the day's season, and the way into the next and the last. */
+const STRIP_DAYS = 366;
 
 /** A fan looks ahead: the next day with games wins, unless it is over a week off and further. */
 function nearestDay(days: readonly string[], today: string): string {

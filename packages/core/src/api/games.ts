@@ -35,7 +35,7 @@ export const getGames = {
   response: z.object({
     updatedAt: momentSchema,
     day: daySchema,
-    gameDays: z.array(daySchema).describe('The days with games within 60 days of `day`'),
+    gameDays: z.array(daySchema).describe('The days with games within a year of `day`'),
     games: z.array(matchupSchema),
   }),
 } as const satisfies Call;

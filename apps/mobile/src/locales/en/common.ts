@@ -37,6 +37,7 @@ export const common = {
     dayWithYear: 'MMM D, YYYY',
     longDay: 'dddd, MMMM D',
     numericDay: 'M/D',
+    month: 'MMMM YYYY',
   },
   tabs: { picks: 'Picks', trends: 'Trends', games: 'Games', research: 'Research', saved: 'Saved' },
   trouble: {

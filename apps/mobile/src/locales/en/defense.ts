@@ -1,1 +1,17 @@
-export const defense = {} as const;
+export const defense = {
+  title: 'Defense',
+  stat: 'Stat',
+  mostFirst: 'Most allowed first',
+  allowedTo: 'Allowed to %{position}',
+  direction: 'Rank 1 allows the least',
+  leagueAverage: 'League average %{average}',
+  againstAverage: '%{difference} vs avg',
+  rankOf: '%{rank} of %{teams}',
+  labels: { rank: 'Rank', perGame: 'Per game', games: 'Games' },
+  summary: '%{stat} allowed to %{position}',
+  nextGame: 'Next game',
+  noNextGame: 'No game is scheduled.',
+  facing: 'Who faces them',
+  noneTitle: 'No rankings yet',
+  none: 'Defenses are ranked once box scores come in for this stat.',
+} as const;

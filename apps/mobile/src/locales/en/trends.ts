@@ -1,1 +1,19 @@
-export const trends = {} as const;
+export const trends = {
+  type: 'Type of trend',
+  types: { all: 'All', win: 'Win', spread: 'Spread', total: 'Total' },
+  behind: 'The games behind it',
+  bestOdds: 'Best odds: %{book}',
+  openGame: 'Open %{game}',
+  columns: { game: 'Game', score: 'Score', result: 'Result' },
+  grading: 'Each game is graded against its own closing line. Pushes stay out of the record.',
+  history: 'A trend is history, not a forecast.',
+  locked: { one: '%{count} more trend', other: '%{count} more trends' },
+  unlock: 'Unlock all trends',
+  noneTitle: 'No trends right now',
+  none: 'A trend has hit 70% of the time over at least 6 games. New ones appear as results come in.',
+  showAll: 'Show all trends',
+  seasonOverTitle: 'The season is over',
+  seasonOver: 'Trends return a week before the next game.',
+  switchTo: { nfl: 'See football trends', nba: 'See basketball trends' },
+  seeGames: 'See the games',
+} as const;

@@ -39,6 +39,7 @@ export const common: Translation<typeof english> = {
     dayWithYear: 'D MMM YYYY',
     longDay: 'dddd, D [de] MMMM',
     numericDay: 'D/M',
+    month: 'MMMM [de] YYYY',
   },
   tabs: {
     picks: 'Selecciones',

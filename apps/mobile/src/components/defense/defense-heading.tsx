@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import type { Defense } from '../../hooks/defense/use-defense';
+import { useAveragesNote } from '../../hooks/games/use-averages-note';
+import { useFormat } from '../../hooks/use-format';
+import { useT } from '../../hooks/use-t';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/row';
+import { SectionHeading } from '../ui/section-heading';
+import { Text } from '../ui/text';
+
+interface Props {
+  defense: Defense;
+  averages: { season: number; lastSeason: boolean };
+}
+
+export function DefenseHeading({ defense, averages }: Props) {
+  const t = useT();
+  const format = useFormat();
+  const position = t(`positions.${defense.position}.plural`);
+  const average = format.average(defense.league.average);
+  return (
+    <View>
+      <SectionHeading
+        title={t('defense.allowedTo', { position })}
+        note={useAveragesNote(defense.sport, averages)}
+      />
+      <Row>
+        <Text variant="caption" color="muted" style={styles.words}>
+          {format.dotted(t('defense.direction'), t('defense.leagueAverage', { average }))}
+        </Text>
+        <IconButton
+          icon="swap-vertical"
+          size={20}
+          label={t('defense.mostFirst')}
+          selected={defense.mostFirst}
+          onPress={defense.turnOver}
+          style={styles.order}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 }, order: { alignItems: 'flex-end' } });

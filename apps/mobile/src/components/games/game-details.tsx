@@ -1,0 +1,69 @@
+import type { ResponseOf } from '@overline/core/api/call';
+import type { getGame } from '@overline/core/api/games';
+import type { ReactNode } from 'react';
+import { RADIUS, STACK_GAP } from '../../constants/layout';
+import { useAveragesNote } from '../../hooks/games/use-averages-note';
+import { useT } from '../../hooks/use-t';
+import { Repeat, Skeleton } from '../ui/skeleton';
+import { FacingBars } from './facing-bars';
+import { GameCard } from './game-card';
+import { GameLines } from './game-lines';
+import { GameInjuries, GamePlayers } from './game-people';
+import { GameSection, SectionNote } from './game-section';
+import { LastFive } from './last-five';
+
+export type GameAnswer = ResponseOf<typeof getGame>;
+
+interface Props {
+  data: GameAnswer;
+  chart: ReactNode;
+  chartFirst: boolean;
+}
+
+export function GameDetails({ data, chart, chartFirst }: Props) {
+  const { game, away, home, meetings } = data;
+  const t = useT();
+  const averages = useAveragesNote(game.sport, data.averages);
+  const sides = [away, home] as const;
+  const over = game.state === 'final' || game.state === 'postponed';
+  return (
+    <>
+      {chartFirst && chart}
+      <GameLines game={game} sides={sides} />
+      <LastFive sides={sides} />
+      <GameSection title={t('games.byHalf')} note={averages}>
+        <FacingBars away={away} home={home} split="pointsByPeriod" />
+      </GameSection>
+      <GameSection title={t('games.byType')} note={averages}>
+        <FacingBars away={away} home={home} split="pointsByType" />
+      </GameSection>
+      {!over && <GameInjuries sides={sides} />}
+      <GamePlayers sides={sides} />
+      <GameSection title={t('games.meetings')} gap={meetings.length ? STACK_GAP : 0}>
+        {!meetings.length && <SectionNote text={t('games.noMeetings')} />}
+        {meetings.map((meeting) => (
+          <GameCard key={meeting.id} game={meeting} dated />
+        ))}
+      </GameSection>
+      {!chartFirst && (
+        <GameSection title={t('games.chart')} gap={STACK_GAP}>
+          {chart}
+        </GameSection>
+      )}
+    </>
+  );
+}
+
+export function GameSkeleton() {
+  return (
+    <>
+      <Skeleton height={120} radius={RADIUS.card} />
+      <Repeat times={3}>
+        <Skeleton width={140} height={24} />
+        <Repeat times={3}>
+          <Skeleton height={28} />
+        </Repeat>
+      </Repeat>
+    </>
+  );
+}

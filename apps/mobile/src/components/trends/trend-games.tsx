@@ -1,0 +1,94 @@
+import type { TrendCard as Trend } from '@overline/core/api/trends';
+import type { Market } from '@overline/core/markets';
+import { View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { useFormat } from '../../hooks/use-format';
+import { useT } from '../../hooks/use-t';
+import { makeStyles } from '../../hooks/use-theme';
+import { resultOf, scoreOf } from '../games/result-mark';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+const VERDICT_COLORS = { hit: 'green', miss: 'red', push: 'muted' } as const;
+
+interface RowProps {
+  game: Trend['games'][number];
+  market: Market;
+  onPress: () => void;
+}
+
+function GameRow({ game, market, onPress }: RowProps) {
+  const styles = useStyles();
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.wide}>
+        <Text variant="control">{format.opponent(game)}</Text>
+        <Text variant="small" color="muted">
+          {format.day(game.day)}
+        </Text>
+      </View>
+      <Text style={styles.wide}>
+        {t(`results.${resultOf(game)}.short`)} {scoreOf(game)}
+      </Text>
+      {market !== 'moneyline' && (
+        <Text align="right" style={styles.narrow}>
+          {market === 'spread' ? format.spread(game.line) : format.line(game.line)}
+        </Text>
+      )}
+      <Text
+        variant="control"
+        color={VERDICT_COLORS[game.verdict]}
+        align="right"
+        style={styles.wide}
+      >
+        {t(`verdicts.${game.verdict}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The games behind a record, newest first, each with the line that it was graded against. */
+export function TrendGames({ trend, onOpen }: { trend: Trend; onOpen: (gameId: string) => void }) {
+  const styles = useStyles();
+  const t = useT();
+  const heading = { variant: 'label', color: 'muted', style: styles.wide } as const;
+  return (
+    <View>
+      <View style={styles.row}>
+        <Text {...heading}>{t('trends.columns.game')}</Text>
+        <Text {...heading}>{t('trends.columns.score')}</Text>
+        {trend.market !== 'moneyline' && (
+          <Text {...heading} align="right" style={styles.narrow}>
+            {t('common.line')}
+          </Text>
+        )}
+        <Text {...heading} align="right">
+          {t('trends.columns.result')}
+        </Text>
+      </View>
+      {trend.games.map((game) => (
+        <GameRow
+          key={game.gameId}
+          game={game}
+          market={trend.market}
+          onPress={() => onOpen(game.gameId)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+}));
