@@ -1,12 +1,12 @@
 import '@expo/metro-runtime';
 import { App } from '@overline/mobile/src/root';
-import { closedBilling } from '@overline/mobile/src/services/billing';
-import { inAppPush } from '@overline/mobile/src/services/push';
 import { registerRootComponent } from 'expo';
 import { devClock, followDevServer } from './src/dev-state';
-import { SampleNote } from './src/sample-note';
+import { DevStrip } from './src/dev-strip';
+import { fakeBilling } from './src/fake-billing';
+import { fakePush } from './src/fake-push';
 
-const services = { billing: closedBilling, push: inAppPush, clock: devClock };
+const services = { billing: fakeBilling, push: fakePush, clock: devClock };
 
 void followDevServer();
-registerRootComponent(() => <App services={services} overlay={<SampleNote />} />);
+registerRootComponent(() => <App services={services} overlay={<DevStrip />} />);

@@ -34,7 +34,7 @@ export const devClock: Clock = {
     }),
 };
 
-async function readDevState(): Promise<void> {
+export async function readDevState(): Promise<void> {
   const answer = await request(getDevState, {}).catch(() => null);
   if (!answer) return;
   const { frozen, sample, logins } = answer;

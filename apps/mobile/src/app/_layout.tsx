@@ -2,10 +2,12 @@ import { Stack } from 'expo-router';
 import { AgeGate } from '../components/age/age-gate';
 import { AppFrame } from '../components/shell/app-frame';
 import { CrashScreen } from '../components/shell/crash-screen';
+import { useAccountUpkeep } from '../hooks/account/use-account-upkeep';
 import { useStartup } from '../hooks/use-startup';
 import { useAge } from '../store/age';
 
-const MODALS = ['sign-in', 'paywall'];
+/** Terms and Privacy open over the other two, and iOS would push a card out of sight behind them. */
+const MODALS = ['sign-in', 'paywall', 'terms', 'privacy'];
 
 /** The tabs lie under a screen opened by a link, so the system's Back leads into the app. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -21,6 +23,7 @@ export default function RootLayout() {
 }
 
 function Screens() {
+  useAccountUpkeep();
   return (
     <Stack
       unstable_screenErrorBoundary={CrashScreen}

@@ -1,6 +1,7 @@
 import type { Call, RequestOf, ResponseOf } from '@overline/core/api/call';
 import axios from 'axios';
-import { endSession, useSession } from '../store/session';
+import { useSession } from '../store/session';
+import { loseSession } from './account/lost-session';
 import { toApiError } from './api-error';
 
 const client = axios.create({
@@ -38,7 +39,7 @@ export async function request<C extends Call>(
     const error = toApiError(cause);
     // A late refusal of an earlier session's token says nothing of this session.
     const ours = token !== null && token === useSession.getState().token;
-    if (ours && error.code === 'not_signed_in') endSession();
+    if (ours && error.code === 'not_signed_in') loseSession();
     throw error;
   }
 }

@@ -12,8 +12,9 @@ type Purchase = { status: 'purchased'; receipt: string } | { status: 'cancelled'
 export interface Billing {
   /** None where purchases are not open. */
   getPlans(): Promise<StorePlan[]>;
-  purchase(plan: PlanId): Promise<Purchase>;
-  /** The receipts that the store holds for this user. */
+  /** With `trial`, the plan begins with its free days. */
+  purchase(plan: PlanId, offer: { trial: boolean }): Promise<Purchase>;
+  /** The receipts that the store holds for this user. It is also called at launch, unasked. */
   restore(): Promise<string[]>;
   /** Tells of a renewal, lapse or refund. Returns the way to stop listening. */
   onEntitlementChange(listener: (receipt: string) => void): () => void;

@@ -1,6 +1,6 @@
 import type { Queue } from '../services/saved/queue';
 import { persistedStore } from './persisted-store';
-import { useSession } from './session';
+import { onAccountLeft, useSession } from './session';
 
 interface SaveQueue {
   accountId: string | null;
@@ -21,6 +21,4 @@ export function editQueue(edit: (queue: Queue) => Queue): void {
   if (account) useSaveQueue.setState({ accountId: account.id, changes: edit(ownQueue()) });
 }
 
-useSession.subscribe(({ account }, before) => {
-  if (before.account && before.account.id !== account?.id) useSaveQueue.setState(EMPTY);
-});
+onAccountLeft(() => useSaveQueue.setState(EMPTY));

@@ -16,6 +16,10 @@ export function useAccount(): Account | null {
   return useSession((state) => state.account);
 }
 
+export function useSignedIn(): boolean {
+  return useSession(({ token }) => token !== null);
+}
+
 export function startSession(session: { token: string; account: Account }): void {
   useSession.setState(session);
 }
@@ -27,6 +31,13 @@ export function setAccount(account: Account): void {
 
 export function endSession(): void {
   useSession.setState(SIGNED_OUT);
+}
+
+/** Tells when an account leaves this phone, however it does. */
+export function onAccountLeft(listener: () => void): void {
+  useSession.subscribe(({ account }, before) => {
+    if (before.account && before.account.id !== account?.id) listener();
+  });
 }
 
 /** Plans run on real time, whatever the data clock says. */

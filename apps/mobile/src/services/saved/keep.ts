@@ -5,8 +5,9 @@ import { editQueue, ownQueue } from '../../store/save-queue';
 import { sportsUnlockedNow, useSession } from '../../store/session';
 import { signInThen } from '../account/sign-in-errand';
 import { keyOf, kindOf, withSport, type Item } from './items';
+import { openLimitPaywall } from './limit';
 import { cachedItems, loadList } from './lists';
-import { confirmAdded, offerUndo, openLimitPaywall } from './messages';
+import { confirmAdded, offerUndo } from './messages';
 import { enqueue, withChanges, type Change } from './queue';
 
 function add(item: Item): void {

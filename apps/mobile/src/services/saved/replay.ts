@@ -11,7 +11,7 @@ import { finish, nextToSend, release, removes, type Change } from './queue';
 
 const RETRY_SECONDS = 5;
 
-let replaying = false;
+let replaying: Promise<void> | undefined;
 let retryAt = 0;
 
 /** Gives the item as the server holds it, or held it. */
@@ -50,12 +50,25 @@ async function deliver(change: Change): Promise<boolean> {
   return true;
 }
 
-async function replay(): Promise<void> {
-  const change = nextToSend(ownQueue());
-  if (!change || replaying || !onlineManager.isOnline()) return;
-  replaying = true;
-  const delivered = await deliver(change).finally(() => (replaying = false));
-  if (delivered) await replay();
+function sendable(): Change | undefined {
+  return onlineManager.isOnline() ? nextToSend(ownQueue()) : undefined;
+}
+
+function replay(): Promise<void> | undefined {
+  const change = sendable();
+  if (change && !replaying) {
+    replaying = deliver(change)
+      .finally(() => (replaying = undefined))
+      .then((delivered) => (delivered ? replay() : undefined));
+  }
+  return replaying;
+}
+
+/** Sends all that can be sent now, held removals too, and counts the changes that are left. */
+export async function flushQueue(): Promise<number> {
+  editQueue(release);
+  await replay();
+  return ownQueue().length;
 }
 
 /** Sends queued changes, one at a time, whenever they can go. Returns the way to stop. */

@@ -1,0 +1,36 @@
+import { deleteAccount, signOut, type verifyCode } from '@overline/core/api/accounts';
+import type { ResponseOf } from '@overline/core/api/call';
+import { languageNow, translatorNow } from '../../locales/language';
+import { showBanner, useBanners } from '../../store/banners';
+import { usePreferences } from '../../store/preferences';
+import { endSession, onAccountLeft, startSession } from '../../store/session';
+import type { SettingChanges } from '../../store/unsent-settings';
+import { request } from '../api';
+import { acceptAccount } from './settings';
+
+/** What a new account takes from this phone. */
+export function phoneSettings(): SettingChanges {
+  const { locale, theme } = usePreferences.getState();
+  return { locale, theme, language: languageNow(), ageConfirmed: true };
+}
+
+export function enterAccount(session: ResponseOf<typeof verifyCode>): void {
+  startSession(session);
+  acceptAccount(session.account);
+}
+
+/** The phone forgets the account whether or not the server can be told. */
+export function leaveAccount(): void {
+  request(signOut, {}).catch(() => undefined);
+  endSession();
+  showBanner({ text: translatorNow()('account.signedOut') });
+}
+
+export async function eraseAccount(): Promise<void> {
+  await request(deleteAccount, {});
+  endSession();
+  showBanner({ text: translatorNow()('account.deleted') });
+}
+
+// Banners name the account's picks, and act on them.
+onAccountLeft(() => useBanners.setState({ banners: [] }));

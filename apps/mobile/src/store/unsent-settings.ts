@@ -1,0 +1,15 @@
+import type { updateAccount } from '@overline/core/api/accounts';
+import type { BodyOf } from '@overline/core/api/call';
+import { persistedStore } from './persisted-store';
+import { onAccountLeft } from './session';
+
+export type SettingChanges = BodyOf<typeof updateAccount>;
+
+/** Settings changed on this phone that the account has yet to hear of. */
+export const useUnsentSettings = persistedStore<SettingChanges>('unsent-settings', {});
+
+export function clearUnsentSettings(): void {
+  useUnsentSettings.setState({}, true);
+}
+
+onAccountLeft(clearUnsentSettings);

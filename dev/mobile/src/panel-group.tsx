@@ -1,0 +1,19 @@
+import { Row } from '@overline/mobile/src/components/ui/row';
+import { Text } from '@overline/mobile/src/components/ui/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function PanelGroup({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View role="group" aria-label={title}>
+      <Text variant="label" color="muted">
+        {title}
+      </Text>
+      <Row gap={0} style={styles.controls}>
+        {children}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { flexWrap: 'wrap', columnGap: 6 } });
