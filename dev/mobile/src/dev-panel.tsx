@@ -13,7 +13,6 @@ import { useDevState } from './dev-state';
 import { useFakePhone } from './fake-push';
 import { PanelGroup } from './panel-group';
 import { StoreControls } from './store-controls';
-import { useLastCode } from './use-last-code';
 import { useDevWords } from './words';
 
 /** Closes after each command, so that what the command does can be seen. */
@@ -24,7 +23,6 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
   const now = useNow();
   const logins = useDevState((state) => state.logins);
   const denied = useFakePhone((phone) => phone.denied);
-  const code = useLastCode(true);
   const {
     mutate: run,
     variables: running,
@@ -52,7 +50,7 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
       <Text variant="caption" color="muted">
         {`${words.playNote} ${words.clock}: ${format.moment(now)}.`}
       </Text>
-      <PanelGroup title={format.dotted(words.logins, code)}>
+      <PanelGroup title={words.logins}>
         {logins.map(({ kind, email }) => (
           <Chip key={kind} label={words.kinds[kind]} onPress={() => run(() => signInAs(email))} />
         ))}

@@ -3,8 +3,6 @@ import { Text } from '@overline/mobile/src/components/ui/text';
 import { Touchable } from '@overline/mobile/src/components/ui/touchable';
 import { COLUMN, SPACE } from '@overline/mobile/src/constants/layout';
 import { makeStyles } from '@overline/mobile/src/hooks/use-theme';
-import { hrefs } from '@overline/mobile/src/navigation/hrefs';
-import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DevPanel } from './dev-panel';
@@ -19,7 +17,7 @@ export function DevStrip() {
   const styles = useStyles();
   const words = useDevWords();
   const sample = useDevState((state) => state.sample);
-  const code = useLastCode(usePathname() === hrefs.signIn());
+  const code = useLastCode();
   const [open, setOpen] = useState(false);
   return (
     <SafeAreaView edges={['bottom']} style={styles.strip}>

@@ -1,17 +1,22 @@
+import { requestCode } from '@overline/core/api/accounts';
 import { getLastCode } from '@overline/dev-server/api/calls';
 import { callQuery } from '@overline/mobile/src/services/query-client';
-import { useQuery } from '@tanstack/react-query';
+import { useMutationState, useQuery } from '@tanstack/react-query';
 import { useDevWords } from './words';
 
-/** A line that tells the newest sign-in code, which is followed while it is `wanted`. */
-export function useLastCode(wanted: boolean): string | undefined {
+/** A line that tells the code last mailed to the address that is signing in. */
+export function useLastCode(): string | undefined {
   const words = useDevWords();
+  const [email = ''] = useMutationState({
+    filters: { mutationKey: [requestCode.path] },
+    select: ({ state }) => String(state.variables),
+  }).slice(-1);
   const { data } = useQuery({
-    ...callQuery(getLastCode, { query: {} }),
+    ...callQuery(getLastCode, { query: { email } }),
     meta: { persist: false },
-    enabled: wanted,
-    staleTime: 0,
-    refetchInterval: 1500,
+    enabled: email !== '',
+    gcTime: 0,
+    refetchInterval: 1000,
   });
-  return wanted && data?.code ? `${words.lastCode}: ${data.code}` : undefined;
+  return data?.code ? `${words.lastCode}: ${data.code}` : undefined;
 }

@@ -33,6 +33,7 @@ export function useSignIn() {
 
   const sending = useMutation({
     ...attempt,
+    mutationKey: [requestCode.path],
     mutationFn: (address: string) => request(requestCode, { body: { email: address, language } }),
     onSuccess: ({ resendAfterSeconds }, address) => awaitCode(address, resendAfterSeconds),
     onError: ({ code: refusal, retryAfterSeconds: wait = Infinity }, address) => {
