@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACE, TOUCH } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
+import { useColumn } from '../../hooks/use-column';
 import { makeStyles } from '../../hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './row';
@@ -24,6 +25,7 @@ const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as 
 
 function Cell({ value, label, color, quiet, icon, onPress }: Figure) {
   const styles = useStyles();
+  const { narrow } = useColumn();
   const Box = onPress ? Touchable : View;
   return (
     <Box accessible style={styles.cell} {...(onPress && { onPress })}>
@@ -36,7 +38,12 @@ function Cell({ value, label, color, quiet, icon, onPress }: Figure) {
         {value}
       </Text>
       <Row gap={2} style={styles.caption}>
-        <Text variant="label" color="muted" style={styles.label} {...fitted}>
+        <Text
+          variant="label"
+          color="muted"
+          style={[styles.label, narrow && styles.tight]}
+          {...fitted}
+        >
           {label}
         </Text>
         {icon && <Icon name={icon} size={12} color="muted" />}
@@ -72,5 +79,6 @@ const useStyles = makeStyles((colors) => ({
   quiet: { paddingVertical: SPACE.xs },
   caption: { justifyContent: 'center' },
   label: { flexShrink: 1 },
+  tight: { letterSpacing: 0.3 },
   divider: { width: 1, marginVertical: 2, backgroundColor: colors.rule },
 }));

@@ -59,17 +59,18 @@ export const picks = {
   },
   noMatch: {
     title: 'No picks match',
-    premium: 'None of them made this list. All props has every main line on offer.',
+    premium: 'No such pick made the list. All props has every main line on offer.',
     freeTitle: 'No free picks match',
     free: 'Premium opens the rest of the list, and every main line on offer.',
     seeProps: 'See all props',
   },
-  noLines: {
-    title: 'No lines yet for the next games',
-    nextGames: 'Next games: %{when}.',
-    comeBackAt:
-      'Picks appear once sportsbooks post their lines. Check back that morning, from %{when}.',
-    comeBack: 'Picks appear once sportsbooks post their lines. Check back closer to the start.',
+  wait: {
+    noLines: 'No lines yet',
+    notPosted: 'Picks appear once sportsbooks post their lines.',
+    notPicked: 'Their picks aren’t out yet.',
+    nextGames: 'Next games: %{when}',
+    comeBackAt: 'Check back that morning, from %{when}.',
+    comeBack: 'Check back closer to the start.',
     seeGames: 'See the games',
   },
   seasonOver: {

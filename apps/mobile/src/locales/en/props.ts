@@ -11,7 +11,7 @@ export const props = {
   },
   market: 'Market',
   allMarkets: 'All markets',
-  book: 'Sportsbook',
+  book: 'Book',
   allBooks: 'Best odds of all books',
   noMatchTitle: 'No props match',
   noMatch: 'No line on offer passes all of these filters.',

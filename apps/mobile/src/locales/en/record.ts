@@ -23,6 +23,6 @@ export const record = {
   earlier: 'Earlier day',
   later: 'Later day',
   emptyTitle: 'No results yet',
-  empty: 'A pick joins the record when its game starts. None has in this period.',
+  empty: 'No pick was played in this period. Each one joins the record when its game starts.',
   seeSeason: 'See the season',
 } as const;

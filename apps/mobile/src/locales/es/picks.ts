@@ -67,13 +67,13 @@ export const picks: Translation<typeof english> = {
     free: 'Premium abre el resto de la lista y todas las líneas principales.',
     seeProps: 'Ver todas las props',
   },
-  noLines: {
-    title: 'Aún no hay líneas nuevas',
-    nextGames: 'Próximos partidos: %{when}.',
-    comeBackAt:
-      'Las selecciones salen cuando las casas publican sus líneas. Vuelve esa mañana, desde las %{when}.',
-    comeBack:
-      'Las selecciones salen cuando las casas publican sus líneas. Vuelve más cerca del inicio.',
+  wait: {
+    noLines: 'Aún no hay líneas',
+    notPosted: 'Las selecciones salen cuando las casas publican sus líneas.',
+    notPicked: 'Sus selecciones aún no salen.',
+    nextGames: 'Próximos partidos: %{when}',
+    comeBackAt: 'Vuelve esa mañana, desde las %{when}.',
+    comeBack: 'Vuelve más cerca del inicio.',
     seeGames: 'Ver los partidos',
   },
   seasonOver: {

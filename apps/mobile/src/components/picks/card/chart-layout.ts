@@ -5,25 +5,25 @@ import { judge, threshold } from '@overline/core/samples/hit-rate';
 const STUB = 2;
 /** Fewer games than this keep the width that they would have among so many. */
 const LEAST_SLOTS = 5;
-/** Keeps a line at either end of the scale inside the drawing. */
-const INSET = 1;
+const WIDEST_BAR = 20;
 
 /** Places values, given newest first, as bars from oldest to newest. The scale holds zero and the line. */
 export function layOutBars(values: readonly number[], terms: Terms, width: number, height: number) {
   const mark = threshold(terms.market, terms.line);
   const low = Math.min(0, mark, ...values);
   const span = Math.max(0, mark, ...values) - low || 1;
-  const yOf = (value: number) => height - INSET - ((value - low) / span) * (height - INSET - STUB);
+  const yOf = (value: number) => height - STUB - ((value - low) / span) * (height - 2 * STUB);
 
   const slots = Math.max(values.length, LEAST_SLOTS);
   const gap = Math.min(4, (width / slots) * 0.22);
   const step = (width + gap) / slots;
+  const thickness = Math.min(WIDEST_BAR, step - gap);
   const bars = values.map((value, age) => {
     const size = Math.max(STUB, Math.abs(yOf(value) - yOf(0)));
     return {
-      x: (slots - 1 - age) * step,
+      x: (slots - 1 - age) * step + (step - gap - thickness) / 2,
       y: value < 0 ? yOf(0) : yOf(0) - size,
-      width: step - gap,
+      width: thickness,
       height: size,
       verdict: judge(value, terms),
     };

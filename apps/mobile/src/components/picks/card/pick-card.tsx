@@ -88,4 +88,4 @@ export const PickCard = memo(function PickCard(props: Props) {
   );
 });
 
-const styles = StyleSheet.create({ claim: { marginTop: SPACE.xs }, terms: { flex: 1 } });
+const styles = StyleSheet.create({ claim: { marginTop: SPACE.sm }, terms: { flex: 1 } });

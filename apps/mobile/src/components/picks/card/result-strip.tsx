@@ -46,9 +46,7 @@ export function ResultStrip({ pick, state }: { pick: RankedPick; state: keyof ty
       <Text variant="value" color={color}>
         {t(word)}
       </Text>
-      <Text variant="control" style={styles.figure}>
-        {format.dotted(reason, finalFigure(pick, t))}
-      </Text>
+      <Text style={styles.figure}>{format.dotted(reason, finalFigure(pick, t))}</Text>
       <Text variant="caption" color="muted">
         {finalScore(pick.game)}
       </Text>

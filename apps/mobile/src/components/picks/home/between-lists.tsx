@@ -23,17 +23,17 @@ interface Props {
 }
 
 /** Why no pick is still to come, when to come back, and where to go meanwhile. */
-function useWait({ sport, list: { seasonOver, nextGameAt } }: Props) {
+function useWait({ sport, list: { picks, seasonOver, nextGameAt } }: Props) {
   const t = useT();
   const format = useFormat();
   const now = useNow();
-  const nextGames = nextGameAt && t('picks.noLines.nextGames', { when: format.moment(nextGameAt) });
-  if (seasonOver || !nextGameAt) {
+  const nextGames = nextGameAt && t('picks.wait.nextGames', { when: format.moment(nextGameAt) });
+  if (seasonOver || !nextGames) {
     const other = otherSport(sport);
     return {
       icon: 'trophy-outline',
       title: t('picks.seasonOver.title'),
-      text: [t('picks.seasonOver.text'), nextGames].filter(Boolean).join(' '),
+      text: t('picks.seasonOver.text') + (nextGames ? ` ${nextGames}.` : ''),
       action: { label: t(`picks.seasonOver.switchTo.${other}`), onPress: () => setSport(other) },
     } as const;
   }
@@ -41,16 +41,19 @@ function useWait({ sport, list: { seasonOver, nextGameAt } }: Props) {
   const morning = lastDailyRun(start);
   const comeBack =
     morning > now
-      ? t('picks.noLines.comeBackAt', { when: format.time(morning) })
-      : t('picks.noLines.comeBack');
+      ? t('picks.wait.comeBackAt', { when: format.time(morning) })
+      : t('picks.wait.comeBack');
+  const words = picks.length
+    ? { title: nextGames, text: `${t('picks.wait.notPicked')} ${comeBack}` }
+    : {
+        title: t('picks.wait.noLines'),
+        text: `${t('picks.wait.notPosted')} ${nextGames}. ${comeBack}`,
+      };
+  const onPress = () => router.navigate(hrefs.games(easternDay(start)));
   return {
     icon: 'time-outline',
-    title: t('picks.noLines.title'),
-    text: `${nextGames} ${comeBack}`,
-    action: {
-      label: t('picks.noLines.seeGames'),
-      onPress: () => router.navigate(hrefs.games(easternDay(start))),
-    },
+    ...words,
+    action: { label: t('picks.wait.seeGames'), onPress },
   } as const;
 }
 

@@ -14,8 +14,8 @@ export function NoProps({ choices: { filtered, clear } }: { choices: PropChoices
       </EmptyState>
     );
   return (
-    <EmptyState icon="time-outline" title={t('picks.noLines.title')} text={t('props.noLines')}>
-      <Button label={t('picks.noLines.seeGames')} onPress={() => router.dismissTo(hrefs.games())} />
+    <EmptyState icon="time-outline" title={t('picks.wait.noLines')} text={t('props.noLines')}>
+      <Button label={t('picks.wait.seeGames')} onPress={() => router.dismissTo(hrefs.games())} />
     </EmptyState>
   );
 }

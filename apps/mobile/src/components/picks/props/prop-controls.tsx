@@ -21,6 +21,9 @@ function Filters({ choices: { filters, filtered, change, clear }, list }: Props)
   const game = games.find(({ id }) => id === filters.gameId);
   return (
     <ChipRow>
+      {filtered && (
+        <Chip kind="menu" icon="close" label={t('picks.filters.clear')} onPress={clear} />
+      )}
       {filters.group && (
         <Chip
           kind="clear"
@@ -64,9 +67,6 @@ function Filters({ choices: { filters, filtered, change, clear }, list }: Props)
         value={filters.book}
         onChange={(book) => change({ book })}
       />
-      {filtered && (
-        <Chip kind="menu" icon="close" label={t('picks.filters.clear')} onPress={clear} />
-      )}
     </ChipRow>
   );
 }
