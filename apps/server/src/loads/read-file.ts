@@ -54,7 +54,8 @@ function recognise(tables: Iterable<Table>) {
     for (const format of FORMATS) {
       const { has, lacks } = format.fit(table.header);
       if (!lacks.length) return { table, format };
-      if (has >= lacks.length) nearMisses.push({ table, format, lacks, lead: has - lacks.length });
+      if (has >= lacks.length)
+        nearMisses.push({ table, format, lacks, lead: has - 2 * lacks.length });
     }
   }
   const [nearest] = nearMisses.sort((a, b) => b.lead - a.lead);

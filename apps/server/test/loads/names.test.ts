@@ -29,6 +29,7 @@ describe('a name in an odds file', () => {
   it.each([
     ['Andre Lunde', ['André Lundé/DET'], 'André Lundé nfl-det'],
     ['T.J. Marsh Jr', ['TJ Marsh/DET'], 'TJ Marsh nfl-det'],
+    ['ТЕО МАРШ', ['Тео Марш/DET', 'Айк Роу/DET'], 'Тео Марш nfl-det'],
     ['Wen Haoran', ['Haoran Wen/GB'], 'Haoran Wen nfl-gb'],
     ['Herb Marsh', ['Herbert Marsh/DET'], 'Herbert Marsh nfl-det'],
     ['Drew Marsh', ['Andrew Marsh/DET'], 'Andrew Marsh nfl-det'],

@@ -46,6 +46,7 @@ describe('a file as people save it', () => {
     ['day-first dates', dated('18/12/2026', '06/12/2026')],
     ['named months', dated('"Friday, December 18th, 2026"', '6-Dec-26')],
     ['dots and midnight', dated('18.12.2026', '2026-12-06 00:00:00')],
+    ['day numbers from a spreadsheet', dated('46374', '46362')],
     ['a 12-hour clock', CLEAN.replace('19:30', '7:30 PM ET').replace('13:00', '1pm')],
     ['other names for teams', CLEAN.replace('NYK', ' knicks ').replace('GB', 'Green Bay Packers')],
     ['gzip', gzipSync(CLEAN)],

@@ -1,4 +1,4 @@
-import { easternDay, easternMoment } from '@overline/core/time';
+import { addDays, easternDay, easternMoment } from '@overline/core/time';
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import { FileFault } from '../files/file-fault.ts';
@@ -12,6 +12,8 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const CLOCK = /^(\d{1,2})(?:[:.](\d\d)(?::(\d\d(?:\.\d+)?))?)?\s*(?:([ap])\.?m?\.?)?$/i;
 const EASTERN = /\s*\(?(?<![a-z])(e[sd]?t|eastern)\)?$/i;
 const DATE_AND_TIME = /^(.+?)(?:T|,?\s+)(\d{1,2}:\d\d.*?)\s*(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?$/i;
+/** A date cell that has lost its format is saved as the days since this one. */
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const WITH_MONTH_NAME = ['MMM D YYYY', 'D MMM YYYY', 'YYYY MMM D', 'D MMM YY', 'MMM D YY'];
 
 export function dateOrderIn(text: string): ReturnType<Style['dateOrder']> {
@@ -36,6 +38,7 @@ function spellingsOf(text: string, [first, second]: string[], style: Style): str
 }
 
 function calendarDay(text: string, style: Style): string {
+  if (/^[45]\d{4}$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Number(text));
   const bare = text.replace(WEEKDAY, '');
   const parts = bare
     .split(/[\s,./-]+/)

@@ -10,6 +10,8 @@ function textUpTo(length: number) {
       ? cell
           .normalize()
           .replace(/[\p{Cf}\p{Cs}]/gu, '')
+          .replace(/[‘’]/g, "'")
+          .replace(/[‐‑–]/g, '-')
           .replace(/[\s\p{Cc}]+/gu, ' ')
           .trim()
       : refuse(cell, `within ${length} characters`);
@@ -24,7 +26,7 @@ export function personName(cell: string): string {
   const isSuffix = (part: string) => NAME_SUFFIXES.has(foldName(part));
   const [last = '', ...given] = parts.filter((part) => !isSuffix(part));
   const name = [...given, last, ...parts.filter(isSuffix)].join(' ').trim();
-  return foldName(name) ? name : refuse(cell, 'a name in Latin letters');
+  return /[\p{L}\d]/u.test(name) ? name : refuse(cell, 'a name');
 }
 
 /** One of a few values, each with the words that people write for it. */

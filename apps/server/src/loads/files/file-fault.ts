@@ -13,5 +13,6 @@ export function locate(error: unknown, where: string): unknown {
 /** Turns a library's refusal to read a file into a fault. */
 export function unreadable(what: string, error: unknown): FileFault {
   if (error instanceof FileFault) return error;
-  return new FileFault(`${what} (${error instanceof Error ? error.message : String(error)})`);
+  const cause = error instanceof Error ? error.message : String(error);
+  return new FileFault(`${what} (${cause.replace(/[\s\p{Cc}]+/gu, ' ')})`);
 }

@@ -2,7 +2,7 @@ import { easternMoment } from '@overline/core/time';
 import { filled, present } from '../cells/columns.ts';
 import { clockTime, day } from '../cells/dates.ts';
 import { count, line, week, year } from '../cells/numbers.ts';
-import { footballTeam, pairing, text } from '../cells/words.ts';
+import { footballTeam, oneOf, pairing, text } from '../cells/words.ts';
 import { weekSlot, type GameFacts } from '../records.ts';
 import { defineFormat } from './format.ts';
 import { isPreseason } from './nflverse.ts';
@@ -13,7 +13,9 @@ export const nflverseGames = defineFormat({
   columns: {
     game_id: filled(text),
     season: filled(year),
-    game_type: filled(text),
+    game_type: filled(
+      oneOf({ REG: ['reg'], POST: ['post', 'wc', 'div', 'con', 'sb'], PRE: ['pre'] }),
+    ),
     week: filled(week),
     gameday: filled(day),
     gametime: present(clockTime),
@@ -33,7 +35,7 @@ export const nflverseGames = defineFormat({
       ...pairing(row.home_team, row.away_team),
       startAt: row.gametime ? easternMoment(row.gameday, row.gametime) : undefined,
       season: row.season,
-      regularSeason: row.game_type.toUpperCase() === 'REG',
+      regularSeason: row.game_type === 'REG',
       neutral: row.location ? row.location.toLowerCase() === 'neutral' : undefined,
       homeScore: row.home_score,
       awayScore: row.away_score,

@@ -1,9 +1,9 @@
 import { STATS, type Stats } from '@overline/core/markets';
-import { foldName } from '@overline/core/names';
 import { filled, optional, present, type Row } from '../cells/columns.ts';
 import { day } from '../cells/dates.ts';
 import { count, minutes, yards } from '../cells/numbers.ts';
 import { flag, note, personName, position, sport, teamId, text } from '../cells/words.ts';
+import { spelling } from '../matching/name-forms.ts';
 import type { SetKind } from '../records.ts';
 import { defineFormat } from './format.ts';
 import { designation } from './injury-words.ts';
@@ -21,7 +21,7 @@ function subjectOf(kind: SetKind, row: Row<typeof WHO>) {
   const team = teamId(row.sport, row.team);
   return {
     place: { sport: row.sport, kind, teamId: team, slot: row.date, edition: '' },
-    player: { key: `typed:${team}:${foldName(row.player)}`, name: row.player },
+    player: { key: `typed:${team}:${spelling(row.player)}`, name: row.player },
   };
 }
 

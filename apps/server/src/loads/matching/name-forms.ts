@@ -20,10 +20,15 @@ const FULL_FORMS = new Map(
   ),
 );
 
+/** A word in another alphabet only loses its case and punctuation. */
+function foldWord(word: string): string {
+  return foldName(word).replaceAll(' ', '') || word.toLowerCase().replace(/\P{L}/gu, '');
+}
+
 function parseName(name: string): NameForm {
   const words = name
     .split(/ |(?<=^\w\.)(?=\w{2})/)
-    .map((word) => foldName(word).replaceAll(' ', ''))
+    .map(foldWord)
     .filter(Boolean);
   const suffix = words.length > 2 && NAME_SUFFIXES.has(words.at(-1) ?? '') ? words.pop() : '';
   const [given = '', ...rest] = words;

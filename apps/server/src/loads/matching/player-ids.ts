@@ -6,7 +6,7 @@ import type { Person } from './people.ts';
 const MAX_SLUG = 80;
 
 function freshId(sport: Sport, name: string, taken: ReadonlySet<string>): string {
-  const plain = `${sport}-${foldName(name).replaceAll(' ', '-').slice(0, MAX_SLUG)}`;
+  const plain = `${sport}-${foldName(name).replaceAll(' ', '-').slice(0, MAX_SLUG) || 'player'}`;
   let id = plain;
   for (let count = 2; taken.has(id) || isTeamId(id); count++) id = `${plain}-${count}`;
   return id;
