@@ -47,6 +47,8 @@ export class DropFolder {
   /** Loads what has arrived, oldest first. A file is moved only once loaded, so a crash loses none. */
   empty(folder: string, now = Date.now()): Promise<void> {
     return this.database.transaction(async (tx) => {
+      // This transaction only holds the lock, while each file has its own.
+      await tx.execute(sql`set local idle_in_transaction_session_timeout = '30min'`);
       const { rows } = await tx.execute<{ mine: boolean }>(
         sql`select pg_try_advisory_xact_lock(hashtext('drop folder')) as mine`,
       );

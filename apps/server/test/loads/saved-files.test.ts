@@ -71,6 +71,18 @@ describe('a file as people save it', () => {
   });
 });
 
+it("tells an odds sheet's sport by its props, where both sports have the two cities", async () => {
+  const cities = { ...GAME, home: 'Atlanta', away: 'Miami' };
+  const moneyline = 'h2h,Miami,,120,';
+  const { records } = await read(
+    oddsSheet(cities, moneyline, 'player_points,Over,Dario Pell,100,9.5'),
+  );
+  expect(records).toMatchObject([
+    { sport: 'nba', boards: [{ market: 'moneyline' }, { market: 'pts' }] },
+  ]);
+  await expect(read(oddsSheet(cities, moneyline))).rejects.toThrow(/line 2.*either sport/);
+});
+
 describe('a bad file', () => {
   const stats = nflStats(
     catches('p1,Teo Marsh', 1, 'DET', 60),

@@ -41,13 +41,18 @@ export async function parquetTable(bytes: Buffer): Promise<Table> {
     async eachRow({ places }, take) {
       const names = places.map((place) => header[place]);
       const columns = names.filter((name) => name !== undefined);
-      const rows = await parquetReadObjects({ file, metadata, columns, compressors }).catch(refuse);
-      for (const [index, row] of rows.entries()) {
-        if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
-        take(
-          names.map((name) => (name ? asText(row[name]) : '')),
-          `row ${index + 1}`,
-        );
+      let count = 0;
+      // One group of rows at a time keeps memory flat.
+      for (const group of metadata.row_groups) {
+        const range = { rowStart: count, rowEnd: count + Number(group.num_rows) };
+        const options = { file, metadata, columns, compressors, ...range };
+        for (const row of await parquetReadObjects(options).catch(refuse)) {
+          if (++count % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+          take(
+            names.map((name) => (name ? asText(row[name]) : '')),
+            `row ${count}`,
+          );
+        }
       }
     },
   };

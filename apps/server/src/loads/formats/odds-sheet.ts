@@ -29,70 +29,73 @@ const columns = {
   point: present(line),
 };
 
-interface Quote {
-  row: Row<typeof columns>;
-  where: string;
-}
-type EventRows = [Quote, ...Quote[]];
+type OddsRow = Row<typeof columns>;
 
-/** The layout names no sport, and "Miami" at "Atlanta" could be either: then the props tell. */
-function sportOf(quotes: EventRows): Sport | undefined {
-  const { home_team: home, away_team: away } = quotes[0].row;
+/** The rows that give one start to one pair of teams. */
+interface OddsEvent {
+  /** The layout names no sport, and "Miami" at "Atlanta" could be either until a prop tells. */
+  sports: Sport[];
+  undecided: { row: OddsRow; where: string }[];
+  game?: { id: string; facts: GameFacts & { quotedAt: number } };
+}
+
+function sportsOf({ home_team: home, away_team: away }: OddsRow): Sport[] {
   const known = (sport: Sport) => [home, away].filter((name) => teamsNamed(sport, name).length);
-  const most = Math.max(...SPORTS.map((sport) => known(sport).length));
-  if (!most) return undefined;
-  const [only, other] = SPORTS.filter((sport) => known(sport).length === most);
-  if (!other || most < 2) return only;
-  const told = quotes
-    .map(({ row }) => row.market && MARKETS[row.market.market].sport)
-    .find(Boolean);
-  if (told) return told;
-  throw new FileFault(`"${away}" at "${home}" could be either sport; write the teams' full names`);
+  const withBoth = SPORTS.filter((sport) => known(sport).length === 2);
+  return withBoth.length ? withBoth : SPORTS.filter((sport) => known(sport).length).slice(0, 1);
 }
 
-function gameOf(quotes: EventRows): GameFacts | undefined {
-  const sport = sportOf(quotes);
-  if (!sport) return undefined;
-  const { commence_time: start, home_team: home, away_team: away } = quotes[0].row;
-  return {
+function gameOf(row: OddsRow, sport: Sport, found: Collector) {
+  const facts = {
     sport,
-    day: start.day,
-    ...pairing(teamId(sport, home), teamId(sport, away)),
-    startAt: start.at,
-    quotedAt: quotes.reduce((newest, { row }) => Math.max(newest, row.last_update), 0),
+    day: row.commence_time.day,
+    ...pairing(teamId(sport, row.home_team), teamId(sport, row.away_team)),
+    startAt: row.commence_time.at,
+    quotedAt: row.last_update,
   };
+  return { id: found.game('odds', facts), facts };
 }
 
-function readEvent(quotes: EventRows, found: Collector): void {
-  let { where } = quotes[0];
-  try {
-    const game = gameOf(quotes);
-    if (!game) return found.skip(SKIPS.otherTeams, quotes.length);
-    const gameId = found.game('odds', game);
-    for (const quote of quotes) {
-      where = quote.where;
-      const { in_play, market: key, bookmaker: book, last_update: updatedAt, ...row } = quote.row;
-      if (in_play) found.skip(SKIPS.inPlay);
-      else if (!key || !isOffered(key.market, game.sport)) found.skip(SKIPS.otherMarket);
-      else {
-        const board = { gameId, market: key.market, alternate: key.alternate, book, updatedAt };
-        const { label, description: player, point } = row;
-        readOutcome(found, game, board, { label, player, price: row.price, point, where });
-      }
+function readQuote(event: OddsEvent, row: OddsRow, found: Collector, where: string): void {
+  const [sport] = event.sports;
+  if (!sport) return found.skip(SKIPS.otherTeams);
+  const { market: key, bookmaker: book, last_update: updatedAt, label, point } = row;
+  if (!event.game || updatedAt > event.game.facts.quotedAt) event.game = gameOf(row, sport, found);
+  if (row.in_play) return found.skip(SKIPS.inPlay);
+  if (!key || !isOffered(key.market, sport)) return found.skip(SKIPS.otherMarket);
+  const { id: gameId, facts } = event.game;
+  const board = { gameId, market: key.market, alternate: key.alternate, book, updatedAt };
+  const outcome = { label, player: row.description, price: row.price, point, where };
+  readOutcome(found, facts, board, outcome);
+}
+
+function readUndecided(event: OddsEvent, found: Collector): void {
+  for (const { row, where } of event.undecided) {
+    if (event.sports.length > 1) {
+      const teams = `"${row.away_team}" at "${row.home_team}"`;
+      throw new FileFault(`${teams} could be either sport; write the teams' full names`, where);
     }
-  } catch (error) {
-    throw locate(error, where);
+    try {
+      readQuote(event, row, found, where);
+    } catch (error) {
+      throw locate(error, where);
+    }
   }
 }
 
-function byEvent(events: Map<string, Quote[]>): Format {
+function byEvent(events: Map<string, OddsEvent>): Format {
   return defineFormat({
     kind: 'odds sheet',
     typed: true,
     columns,
-    read(row, _, where) {
-      const { commence_time: start, home_team: home, away_team: away } = row;
-      remember(events, `${start.at ?? start.day}|${home}|${away}`, () => []).push({ row, where });
+    read(row, found, where) {
+      const { commence_time: start, home_team: home, away_team: away, market: key } = row;
+      const id = `${start.at ?? start.day}|${home}|${away}`;
+      const event = remember(events, id, () => ({ sports: sportsOf(row), undecided: [] }));
+      if (event.sports.length < 2) return readQuote(event, row, found, where);
+      const told = key && MARKETS[key.market].sport;
+      if (told) event.sports = [told];
+      event.undecided.push({ row, where });
     },
   });
 }
@@ -100,8 +103,8 @@ function byEvent(events: Map<string, Quote[]>): Format {
 export const oddsSheet: Format = {
   ...byEvent(new Map()),
   async read(table, found) {
-    const events = new Map<string, EventRows>();
+    const events = new Map<string, OddsEvent>();
     await byEvent(events).read(table, found);
-    for (const quotes of events.values()) readEvent(quotes, found);
+    for (const event of events.values()) readUndecided(event, found);
   },
 };

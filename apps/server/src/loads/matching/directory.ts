@@ -8,11 +8,14 @@ import { assignIds } from './player-ids.ts';
 
 const isSnapKey = (key: string) => key.startsWith('pfr:');
 
+/** Kept apart, since a snap row's name matters only for a player who has no id there. */
+const inSnaps = (lookup: string) => `snaps:${lookup}`;
+
 /** All that an entry's match depends on. A publisher's own id for a player always leads to him. */
 export function lookupsOf({ key, name, replacement }: Entry): string[] {
   const named = replacement ? nameForm(replacement).lookups : [];
   if (!key) return nameForm(name).lookups;
-  if (isSnapKey(key)) return [key, ...nameForm(name).lookups];
+  if (isSnapKey(key)) return [key, ...nameForm(name).lookups.map(inSnaps)];
   return key.startsWith('typed:') ? [key, ...named] : [];
 }
 
@@ -62,18 +65,23 @@ export class Directory {
     return this.named({ name, teamIds: [teamId], season, allows });
   }
 
-  /** Every lookup that leads, or has led, to these rows' players or through these names. */
-  lookupsAround(keys: ReadonlySet<string>, names: readonly string[]): Set<string> {
+  /** The lookups that may lead elsewhere in the other directory, where these rows and aliases differ. */
+  doubts(other: Directory, keys: ReadonlySet<string>, aliases: readonly string[]): string[] {
     const people = [...this.byPerson.keys()].filter(({ rows }) =>
       rows.some(({ key }) => keys.has(key)),
     );
-    const allNames = [...names, ...people.flatMap((person) => person.names)];
-    return this.index.withAliases(
-      new Set([
-        ...keys,
-        ...people.flatMap(({ rows, snapKey }) => [...rows.map(({ key }) => key), snapKey ?? '']),
-        ...allNames.flatMap((name) => nameForm(name).lookups),
-      ]),
-    );
+    const leadingTo = (own: readonly Person[]) => {
+      const names = [...aliases, ...own.flatMap((person) => person.names)];
+      return [...this.index.withAliases(new Set(names.flatMap((name) => nameForm(name).lookups)))];
+    };
+    const rekeyed = [...this.byKey].filter(([key, { id, position }]) => {
+      const there = other.withKey(key);
+      return there?.id !== id || (!isSnapKey(key) && there.position !== position);
+    });
+    return [
+      ...rekeyed.map(([key]) => key),
+      ...leadingTo(people),
+      ...leadingTo(people.filter(({ snapKey }) => !snapKey)).map(inSnaps),
+    ];
   }
 }

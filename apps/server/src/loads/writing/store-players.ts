@@ -133,9 +133,10 @@ export async function storePlayers(write: Write, records: Records, cache: KnownP
 
   const keys = new Set(newRows.map(({ key }) => key));
   const names = changes.aliases.map(({ alias }) => alias);
-  const lookups = [known, next].flatMap(({ directory }) => [
-    ...directory.lookupsAround(keys, names),
-  ]);
+  const lookups = [
+    ...known.directory.doubts(next.directory, keys, names),
+    ...next.directory.doubts(known.directory, keys, names),
+  ];
   const isTyped = records.players[0]?.source === 'sheet';
   return {
     directory: next.directory,

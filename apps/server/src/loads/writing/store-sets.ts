@@ -44,8 +44,8 @@ function nextEntries(tally: Tally, held: readonly Entry[], loaded: SetRecord): E
     if (differs(tally, before, next)) changes++;
     return next;
   });
-  // A report is always whole. Other rows that lack most of the team's are an excerpt, not a new copy.
-  const isExcerpt = loaded.kind !== 'report' && others.size > held.length / 2;
+  // A report is always whole. Elsewhere a correction drops a row or two, and an excerpt many.
+  const isExcerpt = loaded.kind !== 'report' && others.size > Math.max(1, held.length / 4);
   if (typed || isExcerpt) {
     // The newest rows go last, where they beat another spelling of the same player.
     const all = [...others.values(), ...entries];
