@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import type { Defense } from '../../hooks/defense/use-defense';
 import { useAveragesNote } from '../../hooks/games/use-averages-note';
 import { useFormat } from '../../hooks/use-format';
@@ -25,9 +26,12 @@ export function DefenseHeading({ defense, averages }: Props) {
         note={useAveragesNote(defense.sport, averages)}
       />
       <Row>
-        <Text variant="caption" color="muted" style={styles.words}>
-          {format.dotted(t('defense.direction'), t('defense.leagueAverage', { average }))}
-        </Text>
+        <Row gap={0} style={styles.words}>
+          <Text variant="caption">{t('defense.direction')}</Text>
+          <Text variant="caption" color="muted">
+            {t('defense.leagueAverage', { average })}
+          </Text>
+        </Row>
         <IconButton
           icon="swap-vertical"
           size={20}
@@ -41,4 +45,7 @@ export function DefenseHeading({ defense, averages }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 }, order: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  words: { flex: 1, flexWrap: 'wrap', columnGap: SPACE.md },
+  order: { alignItems: 'flex-end' },
+});

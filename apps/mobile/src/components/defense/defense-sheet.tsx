@@ -5,7 +5,7 @@ import type { Defense } from '../../hooks/defense/use-defense';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
-import { GameSection, SectionNote } from '../games/game-section';
+import { Section, SectionNote } from '../ui/section';
 import { StatusBadge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Disc } from '../ui/disc';
@@ -56,7 +56,7 @@ export function DefenseSheet({ row, defense, onClose }: Props & { onClose: () =>
   return (
     <Sheet title={team.name} onClose={onClose}>
       <Summary row={row} defense={defense} />
-      <GameSection title={t('defense.nextGame')}>
+      <Section title={t('defense.nextGame')}>
         {nextGame ? (
           <ListRow
             title={format.matchup(nextGame)}
@@ -68,9 +68,9 @@ export function DefenseSheet({ row, defense, onClose }: Props & { onClose: () =>
         ) : (
           <SectionNote text={t('defense.noNextGame')} />
         )}
-      </GameSection>
+      </Section>
       {facing.length > 0 && (
-        <GameSection title={t('defense.facing')}>
+        <Section title={t('defense.facing')}>
           {facing.map(({ id, name, teamId, status }) => (
             <ListRow
               key={id}
@@ -81,7 +81,7 @@ export function DefenseSheet({ row, defense, onClose }: Props & { onClose: () =>
               onPress={opening(hrefs.player(id, { market: defense.stat }))}
             />
           ))}
-        </GameSection>
+        </Section>
       )}
     </Sheet>
   );

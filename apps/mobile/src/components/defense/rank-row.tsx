@@ -13,6 +13,7 @@ import { Text } from '../ui/text';
 
 /** What the rank, the team's words and the figure need. The bar takes most of what is left. */
 const TAKEN_WIDTH = 250;
+const SHORTEST_BAR = 56;
 
 interface Props {
   teamId: string;
@@ -25,22 +26,24 @@ interface Props {
 function Allowed({ allowed, league }: { allowed: number; league: Defense['league'] }) {
   const t = useT();
   const format = useFormat();
-  const { width } = useColumn();
+  const { width, narrow } = useColumn();
   const gap = format.average(allowed - league.average);
   const difference = Number(gap) > 0 ? `+${gap}` : gap;
   return (
     <>
       <Meter
         share={league.most && allowed / league.most}
-        style={{ width: (width - TAKEN_WIDTH) * 0.7 }}
+        style={{ width: Math.max(SHORTEST_BAR, (width - TAKEN_WIDTH) * 0.7) }}
       />
-      <View style={styles.figure}>
+      <View style={[styles.figure, narrow && styles.alone]}>
         <Text variant="value" maxFontSizeMultiplier={FONT_SCALE.fitted}>
           {format.average(allowed)}
         </Text>
-        <Text variant="small" color="muted" maxFontSizeMultiplier={FONT_SCALE.fitted}>
-          {t('defense.againstAverage', { difference })}
-        </Text>
+        {!narrow && (
+          <Text variant="small" color="muted" maxFontSizeMultiplier={FONT_SCALE.fitted}>
+            {t('defense.againstAverage', { difference })}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -78,4 +81,5 @@ export function RankRow({ teamId, row, league, onPress }: Props) {
 const styles = StyleSheet.create({
   rank: { minWidth: 18 },
   figure: { minWidth: 66, marginLeft: -6, alignItems: 'flex-end' },
+  alone: { minWidth: 42 },
 });

@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { Row } from '../ui/row';
 import { Text } from '../ui/text';
-import { SectionNote } from './game-section';
+import { SectionNote } from '../ui/section';
 import { TeamBar } from './team-bar';
 
 const MIDDLE_GAP = 4;

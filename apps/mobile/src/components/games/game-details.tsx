@@ -9,7 +9,7 @@ import { FacingBars } from './facing-bars';
 import { GameCard } from './game-card';
 import { GameLines } from './game-lines';
 import { GameInjuries, GamePlayers } from './game-people';
-import { GameSection, SectionNote } from './game-section';
+import { Section, SectionNote } from '../ui/section';
 import { LastFive } from './last-five';
 
 export type GameAnswer = ResponseOf<typeof getGame>;
@@ -31,24 +31,24 @@ export function GameDetails({ data, chart, chartFirst }: Props) {
       {chartFirst && chart}
       <GameLines game={game} sides={sides} />
       <LastFive sides={sides} />
-      <GameSection title={t('games.byHalf')} note={averages}>
+      <Section title={t('games.byHalf')} note={averages}>
         <FacingBars away={away} home={home} split="pointsByPeriod" />
-      </GameSection>
-      <GameSection title={t('games.byType')} note={averages}>
+      </Section>
+      <Section title={t('games.byType')} note={averages}>
         <FacingBars away={away} home={home} split="pointsByType" />
-      </GameSection>
+      </Section>
       {!over && <GameInjuries sides={sides} />}
       <GamePlayers sides={sides} />
-      <GameSection title={t('games.meetings')} gap={meetings.length ? STACK_GAP : 0}>
+      <Section title={t('games.meetings')} gap={meetings.length ? STACK_GAP : 0}>
         {!meetings.length && <SectionNote text={t('games.noMeetings')} />}
         {meetings.map((meeting) => (
           <GameCard key={meeting.id} game={meeting} dated />
         ))}
-      </GameSection>
+      </Section>
       {!chartFirst && (
-        <GameSection title={t('games.chart')} gap={STACK_GAP}>
+        <Section title={t('games.chart')} gap={STACK_GAP}>
           {chart}
-        </GameSection>
+        </Section>
       )}
     </>
   );

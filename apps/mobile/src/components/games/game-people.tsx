@@ -10,7 +10,7 @@ import { InjuryRow } from '../injuries/injury-row';
 import { PlayerRow } from '../search/player-row';
 import { Segmented } from '../ui/segmented';
 import { Text } from '../ui/text';
-import { GameSection, SectionNote } from './game-section';
+import { Section, SectionNote } from '../ui/section';
 
 interface Props {
   sides: readonly [GameSide, GameSide];
@@ -19,7 +19,7 @@ interface Props {
 export function GameInjuries({ sides }: Props) {
   const t = useT();
   return (
-    <GameSection title={t('injuries.title')}>
+    <Section title={t('injuries.title')}>
       {sides.map(({ teamId, injuries }) => (
         <Fragment key={teamId}>
           <Text variant="label" color="muted" role="heading" aria-level={3} style={styles.team}>
@@ -31,7 +31,7 @@ export function GameInjuries({ sides }: Props) {
           ))}
         </Fragment>
       ))}
-    </GameSection>
+    </Section>
   );
 }
 
@@ -41,7 +41,7 @@ export function GamePlayers({ sides }: Props) {
   const players = sides.find(({ teamId }) => teamId === chosen)?.players ?? [];
   const priced = players.some(({ lines }) => lines.length);
   return (
-    <GameSection title={t('games.players')} note={priced ? t('games.mainLines') : undefined}>
+    <Section title={t('games.players')} note={t(priced ? 'search.mainLines' : 'games.mostUsed')}>
       <Segmented
         label={t('games.playersOf')}
         options={sides.map(({ teamId }) => ({ value: teamId, label: teamById(teamId).nickname }))}
@@ -57,7 +57,7 @@ export function GamePlayers({ sides }: Props) {
           onPress={() => router.push(hrefs.player(player.id))}
         />
       ))}
-    </GameSection>
+    </Section>
   );
 }
 

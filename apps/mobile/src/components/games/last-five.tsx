@@ -12,7 +12,7 @@ import { Disc } from '../ui/disc';
 import { Row } from '../ui/row';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { GameSection, SectionNote } from './game-section';
+import { Section, SectionNote } from '../ui/section';
 import { ResultMark, resultOf, scoreOf } from './result-mark';
 
 const GAMES = 5;
@@ -47,7 +47,7 @@ function Result({ game }: { game: LogEntry }) {
 export function LastFive({ sides }: { sides: readonly GameSide[] }) {
   const t = useT();
   return (
-    <GameSection title={t('windows.l5.long')} note={t('games.latestLast')} gap={SPACE.md}>
+    <Section title={t('windows.l5.long')} note={t('games.latestLast')} gap={SPACE.md}>
       {sides.map(({ teamId, games }) => (
         <Row key={teamId} gap={games.length ? 2 : SPACE.md}>
           <Disc teamId={teamId} />
@@ -60,7 +60,7 @@ export function LastFive({ sides }: { sides: readonly GameSide[] }) {
             ))}
         </Row>
       ))}
-    </GameSection>
+    </Section>
   );
 }
 

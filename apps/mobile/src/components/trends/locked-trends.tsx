@@ -37,7 +37,7 @@ export function LockedTrends({ sport, count }: { sport: Sport; count: number }) 
     <Locked
       text={t('trends.locked', { count })}
       unlockLabel={t('trends.unlock')}
-      onUnlock={() => router.push(hrefs.paywall('trends', sport))}
+      onUnlock={() => router.navigate(hrefs.paywall('trends', sport))}
     >
       {TEAMS[sport].slice(0, 2).map(({ id, color }) => (
         <Placeholder key={id} color={color} />

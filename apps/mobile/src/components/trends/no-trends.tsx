@@ -1,4 +1,4 @@
-import type { Sport } from '@overline/core/sports';
+import { otherSport, type Sport } from '@overline/core/sports';
 import { router } from 'expo-router';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
@@ -15,7 +15,7 @@ interface Props {
 
 export function NoTrends({ sport, seasonOver, onShowAll }: Props) {
   const t = useT();
-  const other = sport === 'nfl' ? 'nba' : 'nfl';
+  const other = otherSport(sport);
   if (seasonOver)
     return (
       <EmptyState

@@ -41,6 +41,6 @@ export const games = {
   noMeetings: 'No earlier meeting is on record.',
   players: 'Players',
   playersOf: 'Players of',
-  mainLines: 'With their main lines',
+  mostUsed: 'Most used lately',
   chart: 'Team hit rates',
 } as const;

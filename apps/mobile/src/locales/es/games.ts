@@ -44,6 +44,6 @@ export const games: Translation<typeof english> = {
   noMeetings: 'No hay duelos anteriores registrados.',
   players: 'Jugadores',
   playersOf: 'Jugadores de',
-  mainLines: 'Con sus líneas principales',
+  mostUsed: 'Los que más juegan',
   chart: 'Aciertos por equipo',
 };

@@ -37,7 +37,8 @@ const has = (terms: readonly Term[], kind: string) => textsOf(terms, kind).lengt
 function continues(complaint: readonly Term[], piece: readonly Term[]): boolean {
   if (!has(piece, 'part')) return true;
   const onlyPlaced = has(complaint, 'part') && !has(complaint, 'ailment');
-  return onlyPlaced && has(piece, 'ailment') && !has(piece, 'side');
+  const oneSide = textsOf([...complaint, ...piece], 'side').length < 2;
+  return onlyPlaced && has(piece, 'ailment') && oneSide;
 }
 
 /** A side agrees with the last noun: "el flexor de la cadera derecha". */

@@ -14,6 +14,7 @@ export const BODY_PARTS = {
   calf: 'la pantorrilla',
   chest: 'el pecho',
   'collarbone|clavicle': 'la clavícula',
+  'distal phalanx': 'la falange distal',
   elbow: 'el codo',
   eye: 'el ojo',
   'face|facial': 'la cara',
@@ -39,14 +40,15 @@ export const BODY_PARTS = {
   knee: 'la rodilla',
   'leg|lower leg': 'la pierna',
   'ligament|ligaments': 'los ligamentos',
-  'low back|lower back|lumbar': 'la zona lumbar',
+  'low back|lower back|lumbar|lumbar muscle': 'la zona lumbar',
   lung: 'el pulmón',
   mcl: 'el ligamento colateral medial',
   meniscus: 'el menisco',
   neck: 'el cuello',
   'nose|nasal': 'la nariz',
   oblique: 'el oblicuo',
-  'patella|patellar|patellofemoral': 'la rótula',
+  'patella|patellofemoral': 'la rótula',
+  'patellar|patellar tendon': 'el tendón rotuliano',
   'pectoral|pectoralis': 'el pectoral',
   'pelvis|pelvic': 'la pelvis',
   'plantar fascia': 'la fascia plantar',
@@ -90,6 +92,7 @@ export const AILMENTS = {
   irritation: 'irritación',
   'jones fracture': 'fractura de Jones',
   laceration: 'corte',
+  'partial tear': 'desgarro parcial',
   pain: 'dolor',
   radiculopathy: 'radiculopatía',
   'rupture|ruptured': 'rotura',
@@ -100,6 +103,7 @@ export const AILMENTS = {
   'strain|strained|muscle strain': 'distensión',
   'stress fracture': 'fractura por estrés',
   'stress reaction': 'lesión por estrés',
+  syndrome: 'síndrome',
   subluxation: 'subluxación',
   'surgery|repair|procedure': 'cirugía',
   'surgery recovery|surgical recovery': 'recuperación de cirugía',
@@ -109,8 +113,9 @@ export const AILMENTS = {
   'tightness|stiffness': 'rigidez',
 };
 
-/** Reasons that name no body part. */
+/** Reasons and remarks that stand by themselves. */
 export const REASONS = {
+  bilateral: 'en ambos lados',
   "coach's decision": 'decisión del entrenador',
   concussion: 'conmoción cerebral',
   'concussion protocol': 'protocolo de conmoción',
@@ -118,16 +123,20 @@ export const REASONS = {
   'flu|flu-like': 'gripe',
   'illness|viral illness|sick': 'enfermedad',
   'load management': 'manejo de cargas',
+  migraine: 'migraña',
   'non-covid': 'no es covid',
   'not with team': 'fuera del equipo',
   other: 'otro motivo',
+  partial: 'parcial',
   'personal|personal matter|personal reasons': 'motivos personales',
   'reconditioning|return to competition reconditioning': 'reacondicionamiento físico',
   'rest|resting player': 'descanso',
+  'return to play': 'en proceso de regreso',
   stinger: 'pinzamiento cervical',
   'suspended|suspension|league suspension': 'suspensión',
   symptoms: 'síntomas',
   'team suspension': 'suspendido por su equipo',
+  'upper respiratory': 'vías respiratorias',
 };
 
 /** In the masculine singular. */

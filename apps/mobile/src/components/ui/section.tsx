@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { SectionHeading } from '../ui/section-heading';
-import { Text } from '../ui/text';
+import { SectionHeading } from './section-heading';
+import { Text } from './text';
 
 interface Props {
   title: string;
@@ -12,7 +12,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function GameSection({ title, note, gap, children }: Props) {
+export function Section({ title, note, gap, children }: Props) {
   return (
     <View style={{ gap }}>
       <SectionHeading title={title} note={note} />
