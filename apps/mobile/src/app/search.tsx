@@ -10,8 +10,7 @@ export default function SearchScreen() {
     <PlayersPage
       search={usePlayerSearch()}
       title={t('common.search')}
-      header={<ScreenHeader title={t('common.search')} />}
-      pinned={<SportSwitch />}
+      header={<ScreenHeader middle={<SportSwitch />} />}
       autoFocus
     />
   );

@@ -1,16 +1,16 @@
 import { NO_FILTERS } from '@overline/core/chart/filters';
 import { shortName } from '@overline/core/names';
 import { teamById } from '@overline/core/teams/teams';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SampleProps } from '../../hooks/chart/use-chart';
+import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { Chip } from '../ui/chip';
 
 /** A chip for each filter that was set in a sheet or a link. A press removes it. */
-export const ActiveFilters = memo(function ActiveFilters({ sample, choose }: SampleProps) {
+export function ActiveFilters() {
   const { t, format } = useChartWords();
-  const { subject, filters } = sample;
+  const choose = useChoose();
+  const { subject, filters } = useChartParts(({ sample }) => sample);
   const { opponent, min, before, venue } = filters;
   const teammate = (presence: 'with' | 'without') => {
     const mate = subject.teammates.find(({ id }) => id === filters[presence]);
@@ -34,7 +34,7 @@ export const ActiveFilters = memo(function ActiveFilters({ sample, choose }: Sam
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

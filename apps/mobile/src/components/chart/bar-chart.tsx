@@ -44,7 +44,7 @@ export function BarChart() {
     [toggle, bars, columns],
   );
 
-  if (!bars.length) return <NoBars sample={sample} choose={choose} />;
+  if (!bars.length) return <NoBars />;
   return (
     <>
       <View>

@@ -80,7 +80,7 @@ export const BarCaptions = memo(function BarCaptions({ sample, columns }: Omit<P
             </Text>
             <Text
               fill={colors.muted}
-              {...(turned ? upright(x, floor + 48, size) : { x, y: floor + 46 })}
+              {...(turned ? upright(x, floor + 50, size) : { x, y: floor + 46 })}
             >
               {format.numericDay(entry.day)}
             </Text>

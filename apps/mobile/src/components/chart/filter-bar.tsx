@@ -1,8 +1,7 @@
 import { hasUsage } from '@overline/core/chart/filters';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChart } from '../../hooks/chart/use-chart';
-import type { Choose } from '../../hooks/chart/use-chart-address';
+import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useT } from '../../hooks/use-t';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/row';
@@ -12,67 +11,44 @@ import { LineupSheet } from './lineup-sheet';
 import { OpponentSheet } from './opponent-sheet';
 
 const VENUES = ['all', 'home', 'away'] as const;
-const SHEETS = { opponent: OpponentSheet, lineup: LineupSheet };
-type SheetName = keyof typeof SHEETS;
 
-interface VenueProps {
-  venue: (typeof VENUES)[number];
-  choose: Choose;
-}
-
-const VenueSwitch = memo(function VenueSwitch({ venue, choose }: VenueProps) {
+function VenueSwitch() {
   const t = useT();
+  const choose = useChoose();
+  const venue = useChartParts(({ sample }) => sample.filters.venue ?? 'all');
   return (
     <Segmented
       label={t('chart.venue')}
-      options={VENUES.map((value) => ({
-        value,
-        label: t(value === 'all' ? 'chart.allGames' : `venues.${value}`),
-      }))}
+      options={VENUES.map((value) => ({ value, label: t(`chart.venues.${value}`) }))}
       value={venue}
       onChange={(chosen) => choose({ venue: chosen === 'all' ? undefined : chosen })}
       style={styles.venues}
     />
   );
-});
-
-interface MenuProps {
-  withLineup: boolean;
-  onOpen: (sheet: SheetName) => void;
 }
 
-const Menus = memo(function Menus({ withLineup, onOpen }: MenuProps) {
-  const t = useT();
-  return (
-    <>
-      <Chip kind="menu" label={t('chart.opponent')} onPress={() => onOpen('opponent')} />
-      {withLineup && (
-        <Chip
-          kind="menu"
-          icon="options-outline"
-          label={t('chart.moreFilters')}
-          onPress={() => onOpen('lineup')}
-        />
-      )}
-    </>
-  );
-});
-
 export function FilterBar() {
-  const { sample, choose } = useChart();
-  const { subject, filters } = sample;
-  const [sheet, setSheet] = useState<SheetName>();
-  const OpenSheet = sheet && SHEETS[sheet];
+  const t = useT();
+  const subject = useChartParts(({ sample }) => sample.subject);
+  const [sheet, setSheet] = useState<'opponent' | 'lineup'>();
+  const close = () => setSheet(undefined);
   return (
     <View>
       <Row gap={6}>
-        <VenueSwitch venue={filters.venue ?? 'all'} choose={choose} />
-        <Menus withLineup={subject.teammates.length > 0 || hasUsage(subject)} onOpen={setSheet} />
+        <VenueSwitch />
+        <Chip kind="menu" label={t('chart.opponent')} onPress={() => setSheet('opponent')} />
+        {(subject.teammates.length > 0 || hasUsage(subject)) && (
+          <Chip
+            kind="menu"
+            icon="options-outline"
+            label={t('chart.moreFilters')}
+            onPress={() => setSheet('lineup')}
+          />
+        )}
       </Row>
-      <ActiveFilters sample={sample} choose={choose} />
-      {OpenSheet && (
-        <OpenSheet sample={sample} choose={choose} onClose={() => setSheet(undefined)} />
-      )}
+      <ActiveFilters />
+      {sheet === 'opponent' && <OpponentSheet onClose={close} />}
+      {sheet === 'lineup' && <LineupSheet onClose={close} />}
     </View>
   );
 }

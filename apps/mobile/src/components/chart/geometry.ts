@@ -12,7 +12,7 @@ const SHORTEST_BAR = 3;
 /** How a bar is labelled at each width, and how much room that takes under it. */
 const DENSITIES = {
   roomy: { leastSlot: 24, foot: 50 },
-  tight: { leastSlot: 12, foot: 72 },
+  tight: { leastSlot: 12, foot: 74 },
   dense: { leastSlot: 0, foot: 34 },
 };
 

@@ -1,24 +1,55 @@
-import { MARKETS, type Market, type Side } from '@overline/core/markets';
+import { MARKETS } from '@overline/core/markets';
 import { hitShare, threshold } from '@overline/core/samples/hit-rate';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FONT_SCALE } from '../../constants/typography';
-import { useChart } from '../../hooks/chart/use-chart';
-import type { Choose } from '../../hooks/chart/use-chart-address';
+import { useChart, useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
+import { useFormat } from '../../hooks/use-format';
+import { useT } from '../../hooks/use-t';
 import { Row } from '../ui/row';
 import { Segmented } from '../ui/segmented';
 import { Text } from '../ui/text';
 import { rateColor } from './tones';
 
-interface SideProps {
-  market: Market;
-  side: Side;
-  choose: Choose;
+const fitted = { maxFontSizeMultiplier: FONT_SCALE.fitted };
+
+function Rate() {
+  const format = useFormat();
+  const rate = useChartParts((chart) => chart.rate);
+  const record = format.hitRate(rate);
+  return (
+    <Text
+      testID="hit-rate"
+      variant="display"
+      color={rateColor(rate)}
+      aria-live="polite"
+      style={styles.rate}
+      {...fitted}
+    >
+      {rate.sample > 0 && record}
+      <Text variant="figure" style={styles.rate} {...fitted}>
+        {rate.sample ? `  ${format.percent(hitShare(rate))}` : record}
+      </Text>
+    </Text>
+  );
 }
 
-const SideSwitch = memo(function SideSwitch({ market, side, choose }: SideProps) {
-  const { t } = useChartWords();
+/** What is claimed, in a market with only one side. */
+function Claim() {
+  const format = useFormat();
+  const { terms } = useChart();
+  return (
+    <Text variant="terms" {...fitted}>
+      {terms.market === 'spread' ? format.pick(terms) : format.terms(terms)}
+    </Text>
+  );
+}
+
+function Sides() {
+  const t = useT();
+  const choose = useChoose();
+  const [market, side] = useChartParts(({ terms }) => [terms.market, terms.side] as const);
+  if (side === 'yes') return <Claim />;
   return (
     <Segmented
       label={t('chart.side')}
@@ -28,52 +59,43 @@ const SideSwitch = memo(function SideSwitch({ market, side, choose }: SideProps)
       style={styles.sides}
     />
   );
-});
+}
+
+function Averages() {
+  const { t, format, words } = useChartWords();
+  const { average, median, pushes, margin } = useChartParts(({ sample, terms, rate }) => ({
+    average: sample.average,
+    median: sample.median,
+    pushes: rate.pushes,
+    margin: terms.market === 'spread' ? threshold(terms.market, terms.line) : null,
+  }));
+  return (
+    <Text variant="caption" color="muted">
+      {format.dotted(
+        t('chart.average', { value: format.average(average) }),
+        t('chart.median', { value: format.line(median) }),
+        pushes > 0 && t('chart.pushes', { count: pushes }),
+        margin !== null && t('chart.covers', { margin: words.value('spread', margin) }),
+      )}
+    </Text>
+  );
+}
 
 /** The hit rate of the bars above, with the side that it is for. */
 export function HitSummary() {
-  const { t, format, words } = useChartWords();
-  const { sample, terms, rate, choose } = useChart();
-  const { market, side, line } = terms;
   return (
     <View>
-      <Row spread>
-        <Text
-          testID="hit-rate"
-          variant="display"
-          color={rateColor(rate)}
-          maxFontSizeMultiplier={FONT_SCALE.fitted}
-          aria-live="polite"
-          style={styles.rate}
-        >
-          {rate.sample > 0 && format.hitRate(rate)}
-          <Text variant="figure" maxFontSizeMultiplier={FONT_SCALE.fitted} style={styles.share}>
-            {rate.sample ? `  ${format.percent(hitShare(rate))}` : t('common.noGames')}
-          </Text>
-        </Text>
-        {side === 'yes' ? (
-          <Text variant="terms" maxFontSizeMultiplier={FONT_SCALE.fitted}>
-            {market === 'spread' ? format.pick(terms) : format.terms(terms)}
-          </Text>
-        ) : (
-          <SideSwitch market={market} side={side} choose={choose} />
-        )}
+      <Row spread style={styles.row}>
+        <Rate />
+        <Sides />
       </Row>
-      <Text variant="caption" color="muted">
-        {format.dotted(
-          t('chart.average', { value: format.average(sample.average) }),
-          t('chart.median', { value: format.line(sample.median) }),
-          rate.pushes > 0 && t('chart.pushes', { count: rate.pushes }),
-          market === 'spread' &&
-            t('chart.covers', { margin: words.value(market, threshold(market, line)) }),
-        )}
-      </Text>
+      <Averages />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rate: { flexShrink: 1, lineHeight: 44 },
-  share: { lineHeight: 44 },
-  sides: { width: 148 },
+  row: { flexWrap: 'wrap', rowGap: 0 },
+  rate: { lineHeight: 44 },
+  sides: { width: 140 },
 });

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
-import { useChart, type SampleProps } from '../../hooks/chart/use-chart';
+import { useChart, useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useLineMover } from '../../hooks/chart/use-line-mover';
 import { makeStyles } from '../../hooks/use-theme';
@@ -39,15 +39,15 @@ const Step = memo(function Step({ way, disabled, moveBy }: StepProps) {
 const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 /** Names the line that the chart began with, and leads back to it. */
-const HomeLine = memo(function HomeLine({
-  sample,
-  choose,
-  moved,
-}: SampleProps & { moved: boolean }) {
+const HomeLine = memo(function HomeLine() {
   const styles = useStyles();
   const { t, words } = useChartWords();
-  const { source } = sample.home;
-  const line = words.line(sample.market, sample.home.line);
+  const choose = useChoose();
+  const { source, line, moved } = useChartParts(({ sample: { market, home }, terms }) => ({
+    source: home.source,
+    line: words.line(market, home.line),
+    moved: terms.line !== home.line,
+  }));
   const color = moved ? 'text' : 'muted';
   return (
     <Touchable
@@ -93,13 +93,8 @@ export function LineControl() {
           onRefuse={setRefusedAt}
         />
         <Step way="raise" disabled={line >= most} moveBy={moveBy} />
-        <LineSlider
-          span={sample.span}
-          line={line}
-          text={words.line(market, line)}
-          onChange={moveTo}
-        />
-        <HomeLine sample={sample} choose={choose} moved={line !== sample.home.line} />
+        <LineSlider onChange={moveTo} />
+        <HomeLine />
       </View>
       {refusedAt !== null && (
         <AlertText

@@ -1,22 +1,26 @@
-import { clamp, LINE_STEP, type Range } from '@overline/core/chart/lines';
+import { clamp, LINE_STEP } from '@overline/core/chart/lines';
 import Slider from '@react-native-community/slider';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE, TOUCH } from '../../constants/layout';
-import { useT } from '../../hooks/use-t';
+import { useSettledChart } from '../../hooks/chart/use-chart';
+import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useTheme } from '../../hooks/use-theme';
 
 interface Props {
-  span: Range;
-  line: number;
-  /** The line as screen readers say it. */
-  text: string;
   onChange: (line: number) => void;
 }
 
-/** Counts notches from 1: phones take only whole accessibility values, and the slider reads 0 as none. */
-export function LineSlider({ span, line, text, onChange }: Props) {
-  const t = useT();
+/** Follows the line once that rests, since a value handed back during a slide makes the thumb jitter. */
+export const LineSlider = memo(function LineSlider({ onChange }: Props) {
+  const { t, words } = useChartWords();
+  const {
+    sample: { span },
+    terms: { market, line },
+  } = useSettledChart();
+  const text = words.line(market, line);
   const { colors } = useTheme();
+  // Notches count from 1: phones take only whole accessibility values, and the slider reads 0 as none.
   const notchOf = (value: number) => 1 + Math.round((clamp(value, span) - span.least) / LINE_STEP);
   return (
     <Slider
@@ -38,7 +42,7 @@ export function LineSlider({ span, line, text, onChange }: Props) {
       style={styles.slider}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   slider: { flex: 1, minWidth: 0, height: TOUCH, marginLeft: SPACE.xs },

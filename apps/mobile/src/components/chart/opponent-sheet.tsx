@@ -2,14 +2,15 @@ import { filteredGames } from '@overline/core/chart/filters';
 import { groupBy } from '@overline/core/collections';
 import { compareNames } from '@overline/core/names';
 import { TEAMS } from '@overline/core/teams/teams';
-import type { SampleProps } from '../../hooks/chart/use-chart';
+import { useChart } from '../../hooks/chart/use-chart';
 import { useT } from '../../hooks/use-t';
 import { Disc } from '../ui/disc';
 import { OptionSheet } from '../ui/option-sheet';
 
 /** The next opponent, then all who were met, each with its games under the other filters. */
-export function OpponentSheet({ sample, choose, onClose }: SampleProps & { onClose: () => void }) {
+export function OpponentSheet({ onClose }: { onClose: () => void }) {
   const t = useT();
+  const { sample, choose } = useChart();
   const { subject, market, filters, nextOpponent, window } = sample;
   const games = filteredGames(subject, market, { ...filters, opponent: undefined });
   const met = groupBy(games, ({ entry }) => entry.opponentId);

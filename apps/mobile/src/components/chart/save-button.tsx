@@ -7,6 +7,7 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { useChart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import type { useSavePick } from '../../hooks/saved/use-save-pick';
+import { useColumn } from '../../hooks/use-column';
 import { useNow } from '../../hooks/use-now';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -39,6 +40,7 @@ interface Props {
 /** Saves the chart's own line. Where no book offers that, it moves the chart to the nearest. */
 export function SaveButton({ player, saving }: Props) {
   const { t, format, words } = useChartWords();
+  const { narrow } = useColumn();
   const { sample, terms, nearest, choose } = useChart();
   const { game, teamId } = sample.subject;
   const team = !player && teamId ? teamById(teamId) : null;
@@ -73,7 +75,11 @@ export function SaveButton({ player, saving }: Props) {
     <Button
       variant={saved ? 'outline' : 'primary'}
       icon={saved ? 'bookmark' : 'bookmark-outline'}
-      label={saved ? t('chart.saved', { pick }) : t('chart.save', { pick, odds, book: price.book })}
+      label={
+        saved
+          ? t('chart.saved', { pick })
+          : format.dotted(t('chart.save', { pick }), narrow ? odds : `${odds} ${price.book}`)
+      }
       onPress={() => saving.toggle({ ...outcome, ...price, name: owner.name, game, player })}
       style={styles.button}
     />

@@ -1,9 +1,8 @@
 import type { GameRef } from '@overline/core/api/common';
 import { teamById } from '@overline/core/teams/teams';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { ChartProvider, useChart } from '../../hooks/chart/use-chart';
+import { ChartProvider, useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import type { useTeamChart } from '../../hooks/chart/use-team-chart';
 import { useT } from '../../hooks/use-t';
 import { Segmented } from '../ui/segmented';
@@ -13,23 +12,19 @@ import { SaveButton } from './save-button';
 
 function TeamSwitch({ game: { awayId, homeId } }: { game: GameRef }) {
   const t = useT();
-  const { sample, choose } = useChart();
-  const { teamId } = sample.subject;
+  const choose = useChoose();
+  const [teamId, market] = useChartParts(
+    ({ sample }) => [sample.subject.teamId, sample.market] as const,
+  );
   // Both teams share a total, but each has its own spread.
-  const sharedLine = sample.market === 'total';
-  return useMemo(
-    () => (
-      <Segmented
-        label={t('chart.team')}
-        options={[awayId, homeId].map((value) => ({ value, label: teamById(value).nickname }))}
-        value={teamId ?? awayId}
-        onChange={(team) =>
-          team !== teamId &&
-          choose({ team, opponent: undefined, ...(!sharedLine && { line: undefined }) })
-        }
-      />
-    ),
-    [t, awayId, homeId, teamId, sharedLine, choose],
+  const fresh = { opponent: undefined, ...(market !== 'total' && { line: undefined }) };
+  return (
+    <Segmented
+      label={t('chart.team')}
+      options={[awayId, homeId].map((value) => ({ value, label: teamById(value).nickname }))}
+      value={teamId ?? awayId}
+      onChange={(team) => team !== teamId && choose({ team, ...fresh })}
+    />
   );
 }
 

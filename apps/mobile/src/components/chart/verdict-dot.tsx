@@ -19,9 +19,11 @@ export function VerdictDots({ marks, y, radius = 4.5 }: Props) {
   const all = (verdict: Verdict, shape: (x: number) => string) =>
     marks.map((mark) => (mark.verdict === verdict ? shape(mark.x) : '')).join('');
   const outline = { fill: 'none', strokeWidth: edge };
+  // Where a hollow could not be seen, a hit is a taller mark than a miss.
+  const tick = (x: number) => `M${x - radius} ${y - 4}h${2 * radius}v8h${-2 * radius}z`;
   return (
     <>
-      <Path d={all('hit', circle(radius))} fill={colors.green} />
+      <Path d={all('hit', radius < 2 ? tick : circle(radius))} fill={colors.green} />
       <Path d={all('miss', circle(radius - edge / 2))} stroke={colors.red} {...outline} />
       <Path d={all('push', dash)} stroke={colors.muted} {...outline} />
     </>

@@ -1,13 +1,11 @@
 import { valuesOf, type ChartWindow } from '@overline/core/chart/model';
 import { hitRate } from '@overline/core/samples/hit-rate';
 import { teamById } from '@overline/core/teams/teams';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { useChart } from '../../hooks/chart/use-chart';
-import type { Choose } from '../../hooks/chart/use-chart-address';
-import { useChartWords } from '../../hooks/chart/use-chart-words';
+import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useColumn } from '../../hooks/use-column';
+import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { makeStyles } from '../../hooks/use-theme';
 import { Text } from '../ui/text';
@@ -15,49 +13,35 @@ import { Touchable } from '../ui/touchable';
 
 const fitted = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
 
-interface FigureProps {
-  /** Null for an empty sample. */
-  text: string | null;
-  selected: boolean;
-}
-
-const Figure = memo(function Figure({ text, selected }: FigureProps) {
+/** Reads the chart by itself, so that the button around it rests while the line moves. */
+function WindowRate({ window, selected }: { window: ChartWindow; selected: boolean }) {
   const styles = useStyles();
-  const t = useT();
+  const format = useFormat();
   const { narrow } = useColumn();
+  const rate = useChartParts(({ sample, terms }) => {
+    const games = sample.windows.find((each) => each.window === window)?.games ?? [];
+    return hitRate(valuesOf(games), terms);
+  });
+  const size = narrow ? styles.narrowFigure : styles.figure;
   return (
     <Text
-      variant={text ? 'value' : 'small'}
+      variant={rate.sample ? 'value' : 'small'}
       color={selected ? 'page' : 'text'}
-      style={text ? !narrow && styles.figure : styles.none}
+      style={rate.sample ? size : styles.none}
       {...fitted}
     >
-      {text ?? t('common.noGames')}
+      {format.hitRate(rate)}
     </Text>
   );
-});
-
-/** Reads the chart by itself, so that the button around it rests while the line moves. */
-function WindowRate({ window }: { window: ChartWindow }) {
-  const { format } = useChartWords();
-  const { sample, terms } = useChart();
-  const games = sample.windows.find((each) => each.window === window)?.games ?? [];
-  const rate = hitRate(valuesOf(games), terms);
-  return (
-    <Figure text={rate.sample ? format.hitRate(rate) : null} selected={window === sample.window} />
-  );
 }
 
-interface TileProps {
-  window: ChartWindow;
-  selected: boolean;
-  nextOpponent: string | undefined;
-  choose: Choose;
-}
-
-const Tile = memo(function Tile({ window, selected, nextOpponent, choose }: TileProps) {
+function Tile({ window }: { window: ChartWindow }) {
   const styles = useStyles();
   const t = useT();
+  const choose = useChoose();
+  const [selected, nextOpponent] = useChartParts(
+    ({ sample }) => [sample.window === window, sample.nextOpponent] as const,
+  );
   const name = () => {
     if (window === 'versus') return `vs ${nextOpponent && teamById(nextOpponent).abbr}`;
     return t(window === 'all' ? 'chart.allGames' : `windows.${window}.short`);
@@ -70,7 +54,7 @@ const Tile = memo(function Tile({ window, selected, nextOpponent, choose }: Tile
       style={[styles.tile, selected && styles.selected]}
     >
       <View style={styles.rate}>
-        <WindowRate window={window} />
+        <WindowRate window={window} selected={selected} />
       </View>
       <Text
         variant="label"
@@ -83,23 +67,17 @@ const Tile = memo(function Tile({ window, selected, nextOpponent, choose }: Tile
       </Text>
     </Touchable>
   );
-});
+}
 
 /** Every window's hit rate, side by side. The chosen one is charted. */
 export function WindowTiles() {
   const styles = useStyles();
   const t = useT();
-  const { sample, choose } = useChart();
+  const windows = useChartParts(({ sample }) => sample.windows.map(({ window }) => window));
   return (
     <View role="radiogroup" aria-label={t('chart.sample')} style={styles.row}>
-      {sample.windows.map(({ window }) => (
-        <Tile
-          key={window}
-          window={window}
-          selected={window === sample.window}
-          nextOpponent={sample.nextOpponent}
-          choose={choose}
-        />
+      {windows.map((window) => (
+        <Tile key={window} window={window} />
       ))}
     </View>
   );
@@ -111,6 +89,7 @@ const useStyles = makeStyles((colors) => ({
   selected: { backgroundColor: colors.text },
   rate: { minHeight: 24, justifyContent: 'center' },
   figure: { fontSize: 16.5, lineHeight: 24 },
+  narrowFigure: { fontSize: 14 },
   none: { lineHeight: 12 },
   name: { letterSpacing: 0.7 },
 }));

@@ -64,7 +64,7 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
   );
   return (
     <TeamHeader color={team?.color} right={star}>
-      <Row gap={10} style={styles.player}>
+      <Row gap={10}>
         <Disc teamId={teamId} name={name} size={disc} ringed />
         <View style={styles.words}>
           <Text
@@ -81,8 +81,8 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
               {format.dotted(position, team?.label ?? t('player.noTeam'))}
             </Text>
             {team && <StatusBadge status={status} onTeam />}
+            {nextGame && <NextGame game={nextGame} teamId={teamId} />}
           </Row>
-          {nextGame && <NextGame game={nextGame} teamId={teamId} />}
         </View>
       </Row>
     </TeamHeader>
@@ -90,7 +90,6 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
 }
 
 const styles = StyleSheet.create({
-  player: { marginVertical: -4 },
   words: { flex: 1 },
   standing: { flexWrap: 'wrap', rowGap: 0 },
 });

@@ -10,13 +10,15 @@ import { Text } from './text';
 
 interface Props {
   title?: string;
+  /** Stands in place of a title. */
+  middle?: ReactNode;
   /** A cross in place of the arrow back. */
   modal?: boolean;
   right?: ReactNode;
 }
 
 /** The header of a pushed or modal screen. */
-export function ScreenHeader({ title, modal, right }: Props) {
+export function ScreenHeader({ title, middle, modal, right }: Props) {
   const t = useT();
   const back = useBack();
   const { top } = useSafeAreaInsets();
@@ -41,7 +43,9 @@ export function ScreenHeader({ title, modal, right }: Props) {
           >
             {title}
           </Text>
-        ) : null}
+        ) : (
+          <View style={styles.centred}>{middle}</View>
+        )}
       </View>
       <View style={styles.end}>{right}</View>
     </View>
@@ -50,5 +54,6 @@ export function ScreenHeader({ title, modal, right }: Props) {
 
 const styles = StyleSheet.create({
   middle: { flex: 1 },
+  centred: { alignItems: 'center' },
   end: { minWidth: TOUCH },
 });

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { FONT_SCALE, TYPE, type TextVariant } from '../../constants/typography';
-import { useTheme } from '../../hooks/use-theme';
+import { makeStyles } from '../../hooks/use-theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -9,14 +9,23 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+// Registered styles, since the web compiles an inline one again at every render.
 const variants = StyleSheet.create(TYPE);
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props) {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={FONT_SCALE.flowing}
-      style={[variants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variants[variant], inks[color], align && alignments[align], style]}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import { searchPlayers } from '@overline/core/api/players';
-import type { Sport } from '@overline/core/sports';
+import { otherSport, type Sport } from '@overline/core/sports';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -39,14 +39,14 @@ function openPlayer(player: RecentPlayer): void {
 /** Players of the chosen sport by name or team, and those of the next games before anything is typed. */
 export function usePlayerSearch() {
   const sport = useSport();
-  const otherSport: Sport = sport === 'nfl' ? 'nba' : 'nfl';
+  const second = otherSport(sport);
   const [text, setText] = useState('');
   const typed = text.trim();
   const slate = useCall(searchPlayers, { query: { sport } });
   const own = useMatches(sport, typed, typed !== '');
   const offline = !useOnline();
   const unmatched = typed !== '' && !own.players.length && (offline || own.query.isSuccess);
-  const other = useMatches(otherSport, typed, unmatched);
+  const other = useMatches(second, typed, unmatched);
   return {
     sport,
     text,
@@ -58,7 +58,7 @@ export function usePlayerSearch() {
     players: typed ? own.players : slate.data?.players,
     recent: useRecentPlayers((held) => held[sport]),
     forgetRecent: () => forgetPlayers(sport),
-    elsewhere: { sport: otherSport, players: other.players, go: () => setSport(otherSport) },
+    elsewhere: { sport: second, players: other.players, go: () => setSport(second) },
     open: openPlayer,
   };
 }

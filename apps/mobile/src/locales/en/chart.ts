@@ -29,6 +29,7 @@ export const chart = {
     usual: { name: 'Typical', back: 'Back to the typical line, %{line}' },
   },
   venue: 'Home or away',
+  venues: { all: 'All', home: 'Home', away: 'Away' },
   opponent: 'Opponent',
   allOpponents: 'All opponents',
   nextOpponent: 'Next opponent',
@@ -66,7 +67,7 @@ export const chart = {
   movement: 'Line movement',
   moved: 'Opened %{opened} · now %{now}',
   unmoved: 'Steady at %{line} since %{when}',
-  save: 'Save %{pick} · %{odds} at %{book}',
+  save: 'Save %{pick}',
   saved: 'Saved: %{pick}',
   useNearest: 'No book offers %{wanted} · Use %{nearest} at %{odds}',
   closed: {

@@ -9,6 +9,6 @@ export const player = {
   ordinals: { second: '%{place}nd', third: '%{place}rd', other: '%{place}th' },
   most: { top: 'The most', ranked: '%{place} most' },
   fewest: { top: 'The fewest', ranked: '%{place} fewest' },
-  averages: 'Averages %{without}, and %{with} with him',
+  averages: 'Average %{without} without him, %{with} with',
   log: 'Game log',
 } as const;

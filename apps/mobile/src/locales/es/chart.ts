@@ -32,6 +32,7 @@ export const chart: Translation<typeof english> = {
     usual: { name: 'Habitual', back: 'Volver a la línea habitual, %{line}' },
   },
   venue: 'Local o visitante',
+  venues: { all: 'Todos', home: 'Local', away: 'Visita' },
   opponent: 'Rival',
   allOpponents: 'Todos los rivales',
   nextOpponent: 'Próximo rival',
@@ -69,7 +70,7 @@ export const chart: Translation<typeof english> = {
   movement: 'Movimiento de la línea',
   moved: 'Abrió en %{opened} · ahora %{now}',
   unmoved: 'Sigue en %{line} desde que abrió (%{when})',
-  save: 'Guardar %{pick} · %{odds} en %{book}',
+  save: 'Guardar %{pick}',
   saved: 'Guardada: %{pick}',
   useNearest: 'Nadie ofrece %{wanted} · Usar %{nearest} a %{odds}',
   closed: {
