@@ -95,7 +95,7 @@ test('Track record owns up to a losing record, and counts only that day’s lock
   });
   await card('Ada Pell');
   expect(screen.getByText(/hit less often than their odds needed/)).toBeOnTheScreen();
-  expect(screen.getByText('4 more picks')).toBeOnTheScreen();
+  expect(screen.getByText('4 locked picks')).toBeOnTheScreen();
   expect(screen.queryByText('Bo Reyes')).toBeNull();
 });
 

@@ -16,7 +16,7 @@ export function LockedPicks({ sport, count, today }: Props) {
   if (!count) return null;
   return (
     <Locked
-      text={t(today ? 'picks.locked.moreToday' : 'picks.locked.more', { count })}
+      text={t(today ? 'picks.locked.moreToday' : 'picks.locked.past', { count })}
       unlockLabel={t('picks.locked.unlock')}
       onUnlock={() => router.navigate(hrefs.paywall('picks', sport))}
     >

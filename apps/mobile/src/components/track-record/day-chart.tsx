@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { RADIUS } from '../../constants/layout';
+import { FONT_SCALE } from '../../constants/typography';
 import type { DayRecord } from '../../hooks/picks/use-track-record';
 import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
@@ -15,6 +16,8 @@ import { Text } from '../ui/text';
 const HEIGHT = 116;
 const PADDING = 6;
 const WIDEST_BAR = 36;
+/** From this width on, each day has room for a label of its own. */
+const LABEL_WIDTH = 40;
 
 /** Hits rise from one axis and misses hang from it, so that a day of few picks looks small. */
 function layOutDays(days: readonly DayRecord[], width: number) {
@@ -32,7 +35,26 @@ function layOutDays(days: readonly DayRecord[], width: number) {
   return { step, axis, hits: bars('hits'), misses: bars('misses') };
 }
 
-function Legend({ first, last }: { first: string; last: string }) {
+function DayLabels({ days, chosen }: Omit<Props, 'onChoose'>) {
+  const format = useFormat();
+  const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
+  return (
+    <Row gap={0} aria-hidden>
+      {days.map((day) => (
+        <View key={day.day} style={styles.label}>
+          <Text variant="caption" color={day === chosen ? 'text' : 'muted'} {...fitted}>
+            {format.record(day.hits, day.misses)}
+          </Text>
+          <Text variant="small" color="muted" {...fitted}>
+            {format.numericDay(day.day)}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function Legend({ first, last }: { first?: string; last?: string }) {
   const t = useT();
   const note = { variant: 'caption', color: 'muted' } as const;
   return (
@@ -65,6 +87,8 @@ export function DayChart({ days, chosen, onChoose }: Props) {
   const { step, axis, hits, misses } = layOutDays(days, width);
   const dayAt = (place: number) => (days[place] ?? chosen).day;
   const span = { first: format.day(dayAt(0)), last: format.day(dayAt(days.length - 1)) };
+  const band = Math.min(step, 2 * WIDEST_BAR);
+  const labelled = step >= LABEL_WIDTH;
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
@@ -75,8 +99,8 @@ export function DayChart({ days, chosen, onChoose }: Props) {
         <View accessible role="img" aria-label={t('record.chart', span)}>
           <Svg width={width} height={HEIGHT}>
             <Rect
-              x={days.indexOf(chosen) * step}
-              width={step}
+              x={(days.indexOf(chosen) + 0.5) * step - band / 2}
+              width={band}
               height={HEIGHT}
               rx={RADIUS.badge}
               fill={colors.track}
@@ -85,9 +109,12 @@ export function DayChart({ days, chosen, onChoose }: Props) {
             <Path d={boxesPath(hits)} fill={colors.green} />
             <Path d={boxesPath(misses)} fill={colors.red} />
           </Svg>
+          {labelled && <DayLabels days={days} chosen={chosen} />}
         </View>
       </GestureDetector>
-      <Legend {...span} />
+      <Legend {...(!labelled && span)} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ label: { flex: 1, paddingVertical: 2 } });

@@ -53,7 +53,7 @@ export const picks = {
     clear: 'Clear filters',
   },
   locked: {
-    more: { one: '%{count} more pick', other: '%{count} more picks' },
+    past: { one: '%{count} locked pick', other: '%{count} locked picks' },
     moreToday: { one: '%{count} more pick today', other: '%{count} more picks today' },
     unlock: 'Unlock all picks',
   },
@@ -69,7 +69,8 @@ export const picks = {
     notPosted: 'Picks appear once sportsbooks post their lines.',
     notPicked: 'Their picks aren’t out yet.',
     nextGames: 'Next games: %{when}',
-    comeBackAt: 'Check back that morning, from %{when}.',
+    comeBackThatDay: 'Check back that morning.',
+    comeBackAt: 'Check back after %{when}.',
     comeBack: 'Check back closer to the start.',
     seeGames: 'See the games',
   },

@@ -11,6 +11,7 @@ export const props = {
   },
   market: 'Market',
   allMarkets: 'All markets',
+  side: 'Over/Under',
   book: 'Book',
   allBooks: 'Best odds of all books',
   noMatchTitle: 'No props match',

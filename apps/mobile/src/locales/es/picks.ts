@@ -56,7 +56,7 @@ export const picks: Translation<typeof english> = {
     clear: 'Quitar filtros',
   },
   locked: {
-    more: { one: '%{count} selección más', other: '%{count} selecciones más' },
+    past: { one: '%{count} selección bloqueada', other: '%{count} selecciones bloqueadas' },
     moreToday: { one: '%{count} selección más hoy', other: '%{count} selecciones más hoy' },
     unlock: 'Desbloquear todas',
   },
@@ -72,7 +72,8 @@ export const picks: Translation<typeof english> = {
     notPosted: 'Las selecciones salen cuando las casas publican sus líneas.',
     notPicked: 'Sus selecciones aún no salen.',
     nextGames: 'Próximos partidos: %{when}',
-    comeBackAt: 'Vuelve esa mañana, desde las %{when}.',
+    comeBackThatDay: 'Vuelve esa mañana.',
+    comeBackAt: 'Vuelve después de las %{when}.',
     comeBack: 'Vuelve más cerca del inicio.',
     seeGames: 'Ver los partidos',
   },

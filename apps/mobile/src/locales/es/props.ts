@@ -14,6 +14,7 @@ export const props: Translation<typeof english> = {
   },
   market: 'Mercado',
   allMarkets: 'Todos los mercados',
+  side: 'Más/Menos',
   book: 'Casa',
   allBooks: 'Mejor cuota de todas las casas',
   noMatchTitle: 'Ninguna prop coincide',

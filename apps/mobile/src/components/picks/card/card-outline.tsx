@@ -24,7 +24,7 @@ function CardOutline({ Block }: { Block: ComponentType<BlockProps> }) {
       </Row>
       <Row spread>
         <View style={styles.lines}>
-          <Block width={104} height={20} color="muted" />
+          <Block width={104} height={20} />
           <Block width={64} height={10} />
         </View>
         <View style={styles.lines}>

@@ -1,18 +1,11 @@
 import type { Prop } from '@overline/core/api/picks';
 import { impliedChance } from '@overline/core/odds/prices';
-import { hitRate, hitShare, type HitRate } from '@overline/core/samples/hit-rate';
+import { hitRate } from '@overline/core/samples/hit-rate';
 import { windowValues, type SampleWindow } from '@overline/core/samples/sample';
-import type { ColorName } from '../../../constants/colors';
 import type { Format } from '../../../hooks/use-format';
 import type { Translate } from '../../../locales/translate';
+import { rateColor } from '../../chart/tones';
 import type { Figure } from '../../ui/figure-row';
-
-function rateColor(rate: HitRate): ColorName {
-  const share = hitShare(rate);
-  if (share === null) return 'muted';
-  if (share >= 0.6) return 'green';
-  return share <= 0.4 ? 'red' : 'text';
-}
 
 /** The figures of a card, worded once for the card itself, its sheets and its row in All props. */
 export function cardFigures(card: Prop, t: Translate, format: Format) {

@@ -5,9 +5,10 @@ import { easternDay } from '@overline/core/time';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/layout';
-import { useFormat } from '../../../hooks/use-format';
+import { useFormat, type Format } from '../../../hooks/use-format';
 import { useNow } from '../../../hooks/use-now';
 import { useT } from '../../../hooks/use-t';
+import type { Translate } from '../../../locales/translate';
 import { hrefs } from '../../../navigation/hrefs';
 import { setSport } from '../../../store/preferences';
 import { Button } from '../../ui/button';
@@ -20,6 +21,14 @@ import { Text } from '../../ui/text';
 interface Props {
   sport: Sport;
   list: ShownList;
+}
+
+/** Lines are usually out by the run on a game day's morning. */
+function whenToReturn(start: number, now: number, t: Translate, format: Format): string {
+  const morning = lastDailyRun(start);
+  if (morning <= now) return t('picks.wait.comeBack');
+  if (easternDay(morning) > easternDay(now)) return t('picks.wait.comeBackThatDay');
+  return t('picks.wait.comeBackAt', { when: format.time(morning) });
 }
 
 /** Why no pick is still to come, when to come back, and where to go meanwhile. */
@@ -38,11 +47,7 @@ function useWait({ sport, list: { picks, seasonOver, nextGameAt } }: Props) {
     } as const;
   }
   const start = Date.parse(nextGameAt);
-  const morning = lastDailyRun(start);
-  const comeBack =
-    morning > now
-      ? t('picks.wait.comeBackAt', { when: format.time(morning) })
-      : t('picks.wait.comeBack');
+  const comeBack = whenToReturn(start, now, t, format);
   const words = picks.length
     ? { title: nextGames, text: `${t('picks.wait.notPicked')} ${comeBack}` }
     : {

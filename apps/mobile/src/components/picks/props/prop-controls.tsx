@@ -52,7 +52,7 @@ function Filters({ choices: { filters, filtered, change, clear }, list }: Props)
         onChange={(market) => change({ market, group: undefined })}
       />
       <FilterMenu
-        title={t('picks.filters.side')}
+        title={t('props.side')}
         anyLabel={t('picks.filters.bothSides')}
         chosen={filters.side && t(`sides.${filters.side}`)}
         options={SIDES.map((value) => ({ value, label: t(`sides.${value}`) }))}
