@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PlanId } from '@overline/core/accounts/plans';
 import { updateAccount } from '@overline/core/api/accounts';
 import type { Sport } from '@overline/core/sports';
+import { deviceStorage } from '@overline/dev-server/harness/device-storage';
 import type { Page } from '@playwright/test';
 import type { Api, User } from './api.ts';
 
@@ -19,18 +20,12 @@ export async function prepareDevice(page: Page, api: Api, { as, sport, locale, t
   if (user && (locale || theme)) {
     user.account = await api.call(updateAccount, { body: { locale, theme } }, user);
   }
-  const stores = {
-    age: { ageConfirmed: true, blockedUntil: null },
-    preferences: { sport, locale, theme },
-    session: user ?? {},
-  };
+  const stores = deviceStorage({ session: user, preferences: { sport, locale, theme } });
   await page.addInitScript(
     ({ stores, mark }) => {
       if (!location.protocol.startsWith('http') || localStorage.getItem(mark)) return;
       localStorage.setItem(mark, 'done');
-      for (const [name, state] of Object.entries(stores)) {
-        localStorage.setItem(`overline.${name}`, JSON.stringify({ state, version: 1 }));
-      }
+      for (const { name, value } of stores) localStorage.setItem(name, value);
     },
     { stores, mark: `e2e.${randomUUID()}` },
   );

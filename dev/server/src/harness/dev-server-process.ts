@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { ROOT } from '../launch/root.ts';
-import { readyLine, stop } from './child.ts';
+import { readyLine, stop, stopsWithThisProcess } from '../launch/child.ts';
 
 const ENTRY = ['--import', '@swc-node/register/esm-register', 'dev/server/src/main.ts'];
 
@@ -9,10 +9,7 @@ export async function startDevServer(args: string[]) {
   const child = spawn(process.execPath, [...ENTRY, '--no-app', '--port', '0', ...args], {
     cwd: ROOT,
   });
-  const stopWithThisProcess = () => void child.kill();
-  process.once('exit', stopWithThisProcess);
-  child.once('exit', () => process.off('exit', stopWithThisProcess));
-  const url = await readyLine(child, /API +(http\S+)\n/);
+  const url = await readyLine(stopsWithThisProcess(child), /API +(http\S+)\n/);
   child.stderr.pipe(process.stderr);
   return { url, stop: () => stop(child) };
 }

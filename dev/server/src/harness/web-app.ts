@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import { runExpo } from '../launch/expo.ts';
 import { ROOT } from '../launch/root.ts';
-import { finished } from './child.ts';
+import { finished } from '../launch/child.ts';
 
 /** An export calls the API under this path of its own origin, so one export suits any server. */
 export const API_PATH = '/api';

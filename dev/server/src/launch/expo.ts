@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { stopsWithThisProcess } from './child.ts';
 import { ROOT } from './root.ts';
 
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -19,8 +20,7 @@ export function runExpo(workspace: string, args: string[], env: NodeJS.ProcessEn
     cwd: join(ROOT, workspace),
     env: { ...process.env, ...UNATTENDED, ...env },
   });
-  process.once('exit', () => expo.kill());
-  return expo;
+  return stopsWithThisProcess(expo);
 }
 
 /** Starts the dev app, and resolves once it answers. The dev server stops if the app does. */

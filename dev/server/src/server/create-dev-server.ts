@@ -6,10 +6,10 @@ import { PicksModule } from '@overline/server/picks/picks.module';
 import { SavedModule } from '@overline/server/saved/saved.module';
 import { createServer } from '@overline/server/server';
 import { readSettings } from '@overline/server/settings';
-import { readFakeReceipt } from '../api/fake-receipt.ts';
 import { DevClock } from '../stand-ins/dev-clock.ts';
 import { PrintedMail, UNUSED_MAIL_SETTINGS } from '../stand-ins/printed-mail.ts';
 import { RecordedPush } from '../stand-ins/recorded-push.ts';
+import { standIns } from '../stand-ins/stand-ins.ts';
 import { DevData } from './dev-data.ts';
 import { DevStore } from './dev-store.ts';
 import { DevController } from './dev.controller.ts';
@@ -35,12 +35,7 @@ interface Options {
 
 /** The real server with the stand-ins handed in and its data up to date, not yet listening. */
 export async function createDevServer({ environment, data, at, progress }: Options) {
-  const services = {
-    clock: new DevClock(at),
-    mail: new PrintedMail(),
-    push: new RecordedPush(),
-    receipts: { verify: (receipt: string) => Promise.resolve(readFakeReceipt(receipt)) },
-  };
+  const services = standIns(at);
   const providers = [
     { provide: DevData, useValue: data },
     { provide: DevClock, useValue: services.clock },

@@ -1,6 +1,12 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
+export function stopsWithThisProcess<Child extends ChildProcess>(child: Child): Child {
+  const kill = () => void child.kill();
+  process.once('exit', kill);
+  return child.once('exit', () => process.off('exit', kill));
+}
+
 /** Resolves with the first group of what a process prints to say it is ready. */
 export function readyLine(child: ChildProcess, pattern: RegExp): Promise<string> {
   let output = '';
