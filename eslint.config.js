@@ -3,7 +3,11 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const phone = ['{apps,dev}/mobile/**/*.{ts,tsx}'];
-const source = ['{apps,dev,packages}/*/src/**/*.{ts,tsx}', '{apps,dev}/mobile/index.tsx'];
+const source = [
+  'bench/src/**/*.ts',
+  '{apps,dev,packages}/*/src/**/*.{ts,tsx}',
+  '{apps,dev}/mobile/index.tsx',
+];
 const tests = ['**/test/**', 'e2e/**'];
 
 const rulesOf = (configs) => Object.assign({}, ...configs.map((config) => config.rules));
