@@ -1,3 +1,4 @@
+import { easternDay } from '@overline/core/time';
 import { AlertText } from '@overline/mobile/src/components/ui/alert-text';
 import { Button } from '@overline/mobile/src/components/ui/button';
 import { Chip } from '@overline/mobile/src/components/ui/chip';
@@ -48,7 +49,7 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
         onPress={() => run(playNextGames)}
       />
       <Text variant="caption" color="muted">
-        {`${words.playNote} ${words.clock}: ${format.moment(now)}.`}
+        {`${words.playNote} ${words.clock}: ${format.day(easternDay(now))}, ${format.time(now)}.`}
       </Text>
       <PanelGroup title={words.logins}>
         {logins.map(({ kind, email }) => (

@@ -1,4 +1,3 @@
-import { Row } from '@overline/mobile/src/components/ui/row';
 import { Text } from '@overline/mobile/src/components/ui/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +8,11 @@ export function PanelGroup({ title, children }: { title: string; children: React
       <Text variant="label" color="muted">
         {title}
       </Text>
-      <Row gap={0} style={styles.controls}>
-        {children}
-      </Row>
+      <View style={styles.controls}>{children}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexWrap: 'wrap', columnGap: 6 } });
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -68,5 +68,5 @@ export function HeldPlanCard({ held }: { held: Entitlement }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, padding: SPACE.lg },
   words: { flex: 1, gap: 2 },
-  name: { flexWrap: 'wrap', rowGap: 0 },
+  name: { flexWrap: 'wrap' },
 });
