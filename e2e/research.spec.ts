@@ -64,7 +64,7 @@ test('Injuries narrows to a team and a status, and opens a player and who fills 
   await expect(firstTeam).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'All teams' }).click();
+  await page.getByRole('button', { name: 'Team', exact: true }).click();
   await page.getByRole('radio', { name: teamById(teamId).name }).click();
   await expect(page.getByRole('heading')).toHaveText([teamById(teamId).name]);
   await page.getByRole('button', { name: 'Out', exact: true }).click();

@@ -2,6 +2,7 @@ import type { Sport } from '@overline/core/sports';
 import { useState } from 'react';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
+import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
 import { useToday } from '../../hooks/use-now';
 import { useT } from '../../hooks/use-t';
@@ -26,6 +27,7 @@ export function DayPicker({ sport, count, ...choice }: Props) {
   const styles = useStyles();
   const t = useT();
   const format = useFormat();
+  const { narrow } = useColumn();
   const year = yearOf(choice.day);
   const otherYear = year !== yearOf(useToday());
   const [open, setOpen] = useState(false);
@@ -34,7 +36,7 @@ export function DayPicker({ sport, count, ...choice }: Props) {
       <DateStrip sport={sport} {...choice} />
       <Row gap={SPACE.xs} style={styles.heading}>
         <Text
-          variant="heading"
+          variant={narrow ? 'title' : 'heading'}
           role="heading"
           aria-level={2}
           maxFontSizeMultiplier={FONT_SCALE.fitted}

@@ -1,15 +1,18 @@
 import type { ResponseOf } from '@overline/core/api/call';
 import type { getGame } from '@overline/core/api/games';
 import type { ReactNode } from 'react';
-import { RADIUS, STACK_GAP } from '../../constants/layout';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, STACK_GAP } from '../../constants/layout';
 import { useAveragesNote } from '../../hooks/games/use-averages-note';
+import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
+import { Section, SectionNote } from '../ui/section';
 import { Repeat, Skeleton } from '../ui/skeleton';
+import { Text } from '../ui/text';
 import { FacingBars } from './facing-bars';
 import { GameCard } from './game-card';
 import { GameLines } from './game-lines';
 import { GameInjuries, GamePlayers } from './game-people';
-import { Section, SectionNote } from '../ui/section';
 import { LastFive } from './last-five';
 
 export type GameAnswer = ResponseOf<typeof getGame>;
@@ -23,12 +26,20 @@ interface Props {
 export function GameDetails({ data, chart, chartFirst }: Props) {
   const { game, away, home, meetings } = data;
   const t = useT();
+  const format = useFormat();
   const averages = useAveragesNote(game.sport, data.averages);
   const sides = [away, home] as const;
   const over = game.state === 'final' || game.state === 'postponed';
   return (
     <>
-      {chartFirst && chart}
+      {chartFirst && (
+        <View style={styles.lead}>
+          <Text variant="caption" color="muted" align="center">
+            {format.game(game)}
+          </Text>
+          {chart}
+        </View>
+      )}
       <GameLines game={game} sides={sides} />
       <LastFive sides={sides} />
       <Section title={t('games.byHalf')} note={averages}>
@@ -67,3 +78,5 @@ export function GameSkeleton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ lead: { gap: SPACE.xs, marginTop: -SPACE.xs } });

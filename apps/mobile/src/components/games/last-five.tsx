@@ -50,7 +50,7 @@ export function LastFive({ sides }: { sides: readonly GameSide[] }) {
     <Section title={t('windows.l5.long')} note={t('games.latestLast')} gap={SPACE.md}>
       {sides.map(({ teamId, games }) => (
         <Row key={teamId} gap={games.length ? 2 : SPACE.md}>
-          <Disc teamId={teamId} />
+          <Disc teamId={teamId} size={34} />
           {!games.length && <SectionNote text={t('games.noResults')} />}
           {games
             .slice(0, GAMES)

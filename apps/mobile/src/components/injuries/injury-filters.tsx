@@ -37,7 +37,7 @@ export function InjuryFilters({ injuries }: { injuries: Injuries }) {
       <ChipRow>
         <Chip
           kind="menu"
-          label={team?.label ?? t('injuries.allTeams')}
+          label={team?.abbr ?? t('injuries.team')}
           selected={!!team}
           onPress={() => setChoosing(true)}
         />
