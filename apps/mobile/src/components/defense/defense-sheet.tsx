@@ -5,12 +5,12 @@ import type { Defense } from '../../hooks/defense/use-defense';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
-import { Section, SectionNote } from '../ui/section';
 import { StatusBadge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Disc } from '../ui/disc';
 import { FigureRow } from '../ui/figure-row';
 import { ListRow } from '../ui/list-row';
+import { Section, SectionNote } from '../ui/section';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 

@@ -6,8 +6,8 @@ import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { Row } from '../ui/row';
-import { Text } from '../ui/text';
 import { SectionNote } from '../ui/section';
+import { Text } from '../ui/text';
 import { TeamBar } from './team-bar';
 
 const MIDDLE_GAP = 4;

@@ -8,9 +8,9 @@ import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
 import { InjuryRow } from '../injuries/injury-row';
 import { PlayerRow } from '../search/player-row';
+import { Section, SectionNote } from '../ui/section';
 import { Segmented } from '../ui/segmented';
 import { Text } from '../ui/text';
-import { Section, SectionNote } from '../ui/section';
 
 interface Props {
   sides: readonly [GameSide, GameSide];

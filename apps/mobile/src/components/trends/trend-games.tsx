@@ -2,10 +2,10 @@ import type { TrendCard as Trend } from '@overline/core/api/trends';
 import type { Market } from '@overline/core/markets';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { resultText } from '../../format/results';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { makeStyles } from '../../hooks/use-theme';
-import { resultOf, scoreOf } from '../games/result-mark';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
@@ -29,9 +29,7 @@ function GameRow({ game, market, onPress }: RowProps) {
           {format.day(game.day)}
         </Text>
       </View>
-      <Text style={styles.wide}>
-        {t(`results.${resultOf(game)}.short`)} {scoreOf(game)}
-      </Text>
+      <Text style={styles.wide}>{resultText(t, game)}</Text>
       {market !== 'moneyline' && (
         <Text align="right" style={styles.narrow}>
           {market === 'spread' ? format.spread(game.line) : format.line(game.line)}
