@@ -49,13 +49,14 @@ async function start(options: Options): Promise<void> {
   };
   const data = { paths: options.data ?? [], seed, scale };
   const host = network ?? 'localhost';
-  const [server] = await Promise.all([
+  const [server, appLog] = await Promise.all([
     createDevServer({ environment, data, at, progress: printedProgress() }),
     app && startApp(appPort, `http://${host}:${port}`, host),
   ]);
   await serve(server);
   server.useLogger(new ConsoleLogger({ logLevels: ['warn', 'error'] }));
   console.log(welcome(options, new URL(await server.getUrl()).port, network));
+  if (appLog) appLog.pipe(process.stdout);
 }
 
 exitWhenAsked();

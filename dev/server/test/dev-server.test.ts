@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { SPORTS } from '@overline/core/sports';
-import { DAY } from '@overline/core/time';
+import { easternMoment } from '@overline/core/time';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { findCluster, query } from '../src/launch/cluster.ts';
 import { OwnDatabase } from '../src/launch/own-database.ts';
 import { createDevServer } from '../src/server/create-dev-server.ts';
 import { noProgress } from '../src/server/progress.ts';
 
-const OPEN_LIST = { open: true, picks: { length: 25 } };
+const OPEN_LIST = { picks: Array(25).fill({ game: { state: 'scheduled' } }) };
 
 const cluster = await findCluster();
 const newDatabase = () =>
@@ -72,8 +72,9 @@ describe('the dev server on the sample league', { timeout: 180_000 }, () => {
     expect((await get('/dev/state')).now).toBe(now);
   });
 
-  it('has open picks on a restart weeks later', async () => {
-    await startAt(firstStart + 16.4 * DAY);
+  it('has open picks on a restart weeks later, after Sunday’s last kickoff', async () => {
+    const ahead = Date.parse((await get('/dev/state')).now) - firstStart;
+    await startAt(easternMoment('2025-08-17', '22:45') - ahead);
     for (const sport of SPORTS) expect(await get(`/picks?sport=${sport}`)).toMatchObject(OPEN_LIST);
   });
 });

@@ -23,8 +23,8 @@ export function runExpo(workspace: string, args: string[], env: NodeJS.ProcessEn
   return stopsWithThisProcess(expo);
 }
 
-/** Starts the dev app, and resolves once it answers. The dev server stops if the app does. */
-export async function startApp(port: number, apiUrl: string, host: string): Promise<void> {
+/** Starts the dev app, and gives its log once it answers. The dev server stops if the app does. */
+export async function startApp(port: number, apiUrl: string, host: string) {
   const env = { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host };
   const expo = runExpo('dev/mobile', ['start', '--port', String(port)], env);
   expo.stderr.pipe(process.stderr);
@@ -33,5 +33,5 @@ export async function startApp(port: number, apiUrl: string, host: string): Prom
     process.exit(code ?? 0);
   });
   while (!(await fetch(`http://127.0.0.1:${port}/status`).catch(() => null))?.ok) await sleep(250);
-  expo.stdout.pipe(process.stdout);
+  return expo.stdout.resume();
 }

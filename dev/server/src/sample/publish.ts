@@ -51,8 +51,8 @@ function* oddsFiles(league: SampleSport, span: Span, scale: number): Generator<S
   const forecasts = new Map<string, GameForecast>();
   for (const sweep of sweepsIn(span, scale)) {
     const day = easternDay(sweep.at);
-    // A past basketball list needs only its own day's games.
-    const thinned = league.sport === 'nba' && sweep.at < span.until - 2 * DAY;
+    // A past list needs only its own day's games.
+    const thinned = sweep.at < span.until - 2 * DAY;
     const events = league
       .fixtures(day, addDays(day, thinned ? 0 : ODDS_LEAD[league.sport]))
       .filter(({ startAt }) => startAt > sweep.at)

@@ -8,6 +8,7 @@ import { PickJob } from '@overline/server/picks/pick-job';
 import { oddsDays, within, type Span } from '../sample/calendar.ts';
 import type { SampleFile } from '../sample/files/sample-file.ts';
 import { withFiles } from '../sample/files/with-files.ts';
+import { fixturesOn } from '../sample/league/fixtures.ts';
 import { publish } from '../sample/publish.ts';
 import { DevData } from './dev-data.ts';
 import { DevStore } from './dev-store.ts';
@@ -40,7 +41,6 @@ export class Feed {
     progress = noProgress,
   ): Promise<void> {
     await withFiles(files, async (paths) => {
-      if (!paths.length) return;
       const report = await this.load(paths, step, progress, at);
       const bad = report.files.find(({ failure }) => failure);
       if (bad) throw new ApiError('bad_request', `${bad.path}: ${bad.failure}`);
@@ -63,10 +63,11 @@ export class Feed {
     await this.store.keep({ loadedUntil: until });
   }
 
-  /** Today's run is left to the present moment, so that a late start still finds open picks. */
+  /** Only for past game days, so that a late start finds today's picks open and not frozen. */
   private async backFillPicks(sport: Sport, span: Span, progress: Progress): Promise<void> {
     const mornings = oddsDays(span)
       .slice(0, -1)
+      .filter((day) => fixturesOn(this.data.seed, sport, day).length)
       .map((day) => easternMoment(day, '06:00'))
       .filter((moment) => within(span, moment));
     for (const [index, moment] of mornings.entries()) {
