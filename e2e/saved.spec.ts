@@ -165,6 +165,11 @@ privateTest(
     await devCommand(page, 'Play the next games');
     await expect(alert(page, football.name)).toContainText(/^(Hit|Miss|Void):/);
     await expect(heading(page, 'Pending')).toBeHidden();
+
+    await devCommand(page, 'Free');
+    await expect(page.getByText('1 of 1 free pick used')).toBeVisible();
+    await devCommand(page, 'Fire a notice');
+    await expect(alert(page, /^Hit: /)).toBeVisible();
   },
 );
 

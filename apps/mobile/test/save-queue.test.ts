@@ -50,10 +50,11 @@ function world(stored: Item[], limit: number) {
 
   const steps = {
     toggle(slot: number) {
-      const id = anId(++made);
+      const id = anId(made + 1);
       const item = itemAt(slot, id);
       const kept = shown().find((other) => keyOf(other) === keyOf(item));
       if (!kept && shown().length >= limit) return;
+      made++;
       queue = enqueue(queue, {
         id,
         action: kept ? 'remove' : 'add',

@@ -15,7 +15,7 @@ import { fireNotice, useFakePhone } from './fake-push';
 export async function signInAs(email: string): Promise<void> {
   const preferences = phoneSettings();
   enterAccount(await request(devSignIn, { body: { email, preferences } }));
-  changeSettings(preferences);
+  changeSettings({ locale: preferences.locale, theme: preferences.theme });
 }
 
 async function savedPicks() {

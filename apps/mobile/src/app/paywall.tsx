@@ -1,4 +1,5 @@
 import { PLANS } from '@overline/core/accounts/plans';
+import { sportSchema } from '@overline/core/api/common';
 import { z } from 'zod';
 import { LegalLinks, SmallLink } from '../components/account/legal-links';
 import { Benefits } from '../components/paywall/benefits';
@@ -15,6 +16,7 @@ import { SPACE } from '../constants/layout';
 import { usePaywall } from '../hooks/plans/use-paywall';
 import { useFreePlaces } from '../hooks/saved/use-free-places';
 import { useKept } from '../hooks/saved/use-kept';
+import { useUnlockedSports } from '../hooks/use-access';
 import { useBack } from '../hooks/use-back';
 import { useParams } from '../hooks/use-params';
 import { useT } from '../hooks/use-t';
@@ -23,7 +25,9 @@ import { PAYWALL_REASONS } from '../navigation/hrefs';
 export default function PaywallScreen() {
   const t = useT();
   const back = useBack();
-  const { reason } = useParams({ reason: z.enum(PAYWALL_REASONS) });
+  const { reason, sport } = useParams({ reason: z.enum(PAYWALL_REASONS), sport: sportSchema });
+  const unlocked = useUnlockedSports();
+  const uncovered = sport && unlocked.length && !unlocked.includes(sport) ? sport : undefined;
   const { items } = useKept(reason === 'favorites_limit' ? 'favorites' : 'savedPicks');
   const holders = useFreePlaces(items);
   const paywall = usePaywall();
@@ -42,7 +46,7 @@ export default function PaywallScreen() {
 
   return (
     <ScrollScreen {...frame} footer={<PurchaseBar paywall={paywall} offer={selected} />}>
-      <PaywallHero reason={reason} />
+      <PaywallHero reason={reason} uncovered={uncovered} />
       {(reason === 'saved_limit' || reason === 'favorites_limit') && (
         <PlaceHolders items={holders} />
       )}

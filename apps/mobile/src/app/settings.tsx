@@ -6,9 +6,10 @@ import { HelpRows } from '../components/settings/help-rows';
 import { LeavingRows } from '../components/settings/leaving-rows';
 import { NoticeRow } from '../components/settings/notice-row';
 import { PreferenceRows } from '../components/settings/preference-rows';
-import { SettingRow, SettingsSection } from '../components/settings/settings-section';
+import { SettingRow } from '../components/settings/setting-row';
 import { ScreenHeader } from '../components/ui/screen-header';
 import { ScrollScreen } from '../components/ui/scroll-screen';
+import { Section } from '../components/ui/section';
 import { Text } from '../components/ui/text';
 import { SPACE } from '../constants/layout';
 import { useAccountSync } from '../hooks/account/use-account-sync';
@@ -25,9 +26,9 @@ import { useAccount } from '../store/session';
 function AccountSection() {
   const t = useT();
   return (
-    <SettingsSection title={t('settings.account')}>
+    <Section title={t('settings.account')}>
       <LeavingRows leaving={useLeaving()} />
-    </SettingsSection>
+    </Section>
   );
 }
 
@@ -42,32 +43,32 @@ export default function SettingsScreen() {
   return (
     <ScrollScreen title={title} header={<ScreenHeader title={title} />} gap={SPACE.xl}>
       <AccountCard email={account?.email} plans={current} />
-      <SettingsSection title={t('settings.preferences')}>
+      <Section title={t('settings.preferences')}>
         <PreferenceRows locale={locale} theme={theme} onChange={changeSettings} />
         <NoticeRow {...notices} />
-      </SettingsSection>
-      <SettingsSection title={t('settings.play.title')}>
+      </Section>
+      <Section title={t('settings.play.title')}>
         <HelpRows />
-      </SettingsSection>
-      <SettingsSection title={t('settings.about')}>
+      </Section>
+      <Section title={t('settings.about')}>
         <SettingRow
           icon="document-text-outline"
           title={t('legal.terms.title')}
           chevron
-          onPress={() => router.push(hrefs.terms())}
+          onPress={() => router.navigate(hrefs.terms())}
         />
         <SettingRow
           icon="shield-checkmark-outline"
           title={t('legal.privacy.title')}
           chevron
-          onPress={() => router.push(hrefs.privacy())}
+          onPress={() => router.navigate(hrefs.privacy())}
         />
         <SettingRow
           icon="information-circle-outline"
           title={t('settings.version')}
           right={<Text color="muted">{Constants.expoConfig?.version}</Text>}
         />
-      </SettingsSection>
+      </Section>
       {account && <AccountSection />}
       <Disclaimer />
     </ScrollScreen>

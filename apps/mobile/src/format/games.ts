@@ -16,6 +16,12 @@ function matchup(game: GameRef, teamId?: string | null): string {
   return opponent({ venue: venueOf(game, teamId), opponentId: opponentOf(game, teamId) });
 }
 
+/** "BOS 110–104 NYK", once there is a score. */
+function score({ awayId, awayScore, homeId, homeScore }: GameRef): string | null {
+  if (awayScore === null || homeScore === null) return null;
+  return `${teamById(awayId).abbr} ${awayScore}–${homeScore} ${teamById(homeId).abbr}`;
+}
+
 /** Joins the parts that are there: "G · BOS @ NYK". */
 function dotted(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -27,6 +33,7 @@ export function gameFormats(t: Translate, dates: ReturnType<typeof dateFormats>)
   return {
     opponent,
     matchup,
+    score,
     dotted,
     /** "7:30 PM ET", "Sun 1:00 PM ET", "Sun Time TBD". */
     gameTime,

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onAccountLeft } from './session';
 
 export interface Banner {
   text: string;
@@ -21,3 +22,6 @@ export function showBanner(banner: Banner): void {
 export function dismissBanner(banner: Banner): void {
   useBanners.setState(({ banners }) => ({ banners: banners.filter((shown) => shown !== banner) }));
 }
+
+// Banners name the account's picks, and act on them.
+onAccountLeft(() => useBanners.setState({ banners: [] }));

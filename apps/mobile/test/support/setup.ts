@@ -18,6 +18,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+// Jest would load its build without worklets. Swiping is tested in the browser.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
 jest.mock('zustand', () => require('./device').zustand);
 jest.mock('../../src/navigation/routes', () => ({
   routes: require('expo-router/internal/testing').requireContext(`${__dirname}/../../src/app`),

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FavoriteCard } from '../../components/saved/favorite-card';
 import { MyPicks } from '../../components/saved/my-picks';
 import { VisitorShelf } from '../../components/saved/shelf-parts';
 import { ShelfScreen } from '../../components/saved/shelf-screen';
+import { PagedScreen } from '../../components/ui/paged-screen';
 import { ScrollScreen } from '../../components/ui/scroll-screen';
-import { Segmented } from '../../components/ui/segmented';
 import { useLinkedPick } from '../../hooks/saved/use-linked-pick';
 import { useShelf } from '../../hooks/saved/use-shelf';
 import { useParams } from '../../hooks/use-params';
@@ -17,18 +16,18 @@ import { useSignedIn } from '../../store/session';
 
 const KINDS = { picks: 'savedPicks', favorites: 'favorites' } as const;
 
-function PicksPage({ pinned }: { pinned: ReactNode }) {
+function PicksPage() {
   const shelf = useShelf('savedPicks');
   const linkedId = useLinkedPick(shelf.all);
-  return <MyPicks shelf={shelf} pinned={pinned} linkedId={linkedId} onRemove={removeItem} />;
+  return <MyPicks shelf={shelf} linkedId={linkedId} onRemove={removeItem} />;
 }
 
-function FavoritesPage({ pinned }: { pinned: ReactNode }) {
+function FavoritesPage() {
   const shelf = useShelf('favorites');
   return (
     <ShelfScreen
       shelf={shelf}
-      pinned={pinned}
+
       data={shelf.items}
       keyExtractor={({ playerId }) => playerId}
       renderItem={({ item }) => (
@@ -42,19 +41,21 @@ export default function SavedScreen() {
   const t = useT();
   const signedIn = useSignedIn();
   const { page = 'picks' } = useParams({ page: z.enum(SAVED_PAGES) });
-  const pinned = (
-    <Segmented
+  const Page = page === 'picks' ? PicksPage : FavoritesPage;
+  return (
+    <PagedScreen
       label={t('tabs.saved')}
       options={SAVED_PAGES.map((value) => ({ value, label: t(`saved.${KINDS[value]}.title`) }))}
       value={page}
       onChange={(value) => router.setParams({ page: value, pick: undefined })}
-    />
-  );
-  if (signedIn)
-    return page === 'picks' ? <PicksPage pinned={pinned} /> : <FavoritesPage pinned={pinned} />;
-  return (
-    <ScrollScreen title={t('tabs.saved')} pinned={pinned}>
-      <VisitorShelf kind={KINDS[page]} />
-    </ScrollScreen>
+    >
+      {signedIn ? (
+        <Page />
+      ) : (
+        <ScrollScreen title={t('tabs.saved')}>
+          <VisitorShelf kind={KINDS[page]} />
+        </ScrollScreen>
+      )}
+    </PagedScreen>
   );
 }

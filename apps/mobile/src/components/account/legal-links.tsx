@@ -30,8 +30,11 @@ export function LegalLinks({ children }: { children?: ReactNode }) {
   return (
     <Row gap={0} style={styles.links}>
       {children}
-      <SmallLink label={t('legal.terms.short')} onPress={() => router.push(hrefs.terms())} />
-      <SmallLink label={t('legal.privacy.short')} onPress={() => router.push(hrefs.privacy())} />
+      <SmallLink label={t('legal.terms.short')} onPress={() => router.navigate(hrefs.terms())} />
+      <SmallLink
+        label={t('legal.privacy.short')}
+        onPress={() => router.navigate(hrefs.privacy())}
+      />
     </Row>
   );
 }

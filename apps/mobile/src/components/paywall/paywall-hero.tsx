@@ -1,4 +1,5 @@
 import { FREE } from '@overline/core/accounts/gating';
+import type { Sport } from '@overline/core/sports';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
@@ -7,9 +8,23 @@ import type { PaywallReason } from '../../navigation/hrefs';
 import { Mark } from '../ui/mark';
 import { Text } from '../ui/text';
 
+const LIMITS = {
+  picks: FREE.picks,
+  trends: FREE.trends,
+  saved_limit: FREE.savedPicks,
+  favorites_limit: FREE.favorites,
+};
+
+interface Props {
+  reason: PaywallReason | undefined;
+  /** The sport that was asked for, where the account's plan is for the other. */
+  uncovered: Sport | undefined;
+}
+
 /** The name of Premium, over why the Paywall opened. */
-export function PaywallHero({ reason }: { reason?: PaywallReason }) {
+export function PaywallHero({ reason, uncovered }: Props) {
   const t = useT();
+  const sport = uncovered && t(`sports.${uncovered}.long`).toLowerCase();
   return (
     <View style={styles.hero}>
       <Mark size={44} />
@@ -23,6 +38,7 @@ export function PaywallHero({ reason }: { reason?: PaywallReason }) {
         {t('plans.premium')}
       </Text>
       <Text color="muted" align="center">
+        {sport && `${t('plans.uncovered', { sport })} `}
         {reason === undefined || reason === 'props'
           ? t(`plans.reasons.${reason ?? 'none'}`)
           : t(`plans.reasons.${reason}`, { limit: LIMITS[reason] })}
@@ -30,12 +46,5 @@ export function PaywallHero({ reason }: { reason?: PaywallReason }) {
     </View>
   );
 }
-
-const LIMITS = {
-  picks: FREE.picks,
-  trends: FREE.trends,
-  saved_limit: FREE.savedPicks,
-  favorites_limit: FREE.favorites,
-};
 
 const styles = StyleSheet.create({ hero: { alignItems: 'center', gap: SPACE.xs } });

@@ -25,7 +25,7 @@ export function PlanActions({ canUpgrade, billedByStore, store, action }: Props)
   return (
     <View style={styles.actions}>
       {canUpgrade && (
-        <Button label={t('plans.seePlans')} onPress={() => router.push(hrefs.paywall())} />
+        <Button label={t('plans.seePlans')} onPress={() => router.navigate(hrefs.paywall())} />
       )}
       {storeUrl ? (
         <Button

@@ -1,8 +1,10 @@
 import { PLANS } from '@overline/core/accounts/plans';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import type { Paywall } from '../../hooks/plans/use-paywall';
 import type { PlanOffer } from '../../hooks/plans/use-plan-offers';
 import { useT } from '../../hooks/use-t';
+import { makeStyles } from '../../hooks/use-theme';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { StoreNote, type StoreNews } from './store-note';
@@ -17,6 +19,7 @@ function newsOf({ store, confirming, running, result }: Paywall): StoreNews | un
 
 /** The purchase button, with what it will cost or why it cannot be pressed. */
 export function PurchaseBar({ paywall, offer }: { paywall: Paywall; offer: PlanOffer }) {
+  const styles = useStyles();
   const t = useT();
   const { store, running, confirming } = paywall;
   const { plan, price, trialDays: days } = offer;
@@ -38,10 +41,20 @@ export function PurchaseBar({ paywall, offer }: { paywall: Paywall; offer: PlanO
       {cost ? (
         <Text variant="caption" color="muted" align="center">
           {days ? t('plans.afterTrial', { days, cost }) : t('plans.billed', { cost })}
+          {offer.overlaps && ` ${t('plans.overlap')}`}
         </Text>
       ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: 6 } });
+const useStyles = makeStyles((colors) => ({
+  // The rule lies on the footer's edge, where the plans scroll out of sight.
+  bar: {
+    gap: 6,
+    marginTop: -SPACE.sm,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+}));

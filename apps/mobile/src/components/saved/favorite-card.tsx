@@ -52,7 +52,7 @@ export function FavoriteCard(props: KeptProps<Favorite>) {
     <KeptCard
       {...props}
       caption={format.dotted(player.position, known && next)}
-      onOpen={() => router.push(hrefs.player(player.id))}
+      onOpen={() => router.navigate(hrefs.player(player.id))}
     >
       {known && <LastGame player={player} game={lastGame} />}
     </KeptCard>

@@ -30,7 +30,7 @@ export function FavoritesRail({ favorites }: { favorites: readonly Favorite[] })
       {favorites.map(({ player, nextGame }) => (
         <Touchable
           key={player.id}
-          onPress={() => router.push(hrefs.player(player.id))}
+          onPress={() => router.navigate(hrefs.player(player.id))}
           style={styles.player}
         >
           <Disc teamId={player.teamId} name={player.name} size={36} />

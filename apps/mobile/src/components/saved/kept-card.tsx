@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, TOUCH } from '../../constants/layout';
+import { RADIUS, SPACE } from '../../constants/layout';
 import { itemName } from '../../format/saved';
 import { useT } from '../../hooks/use-t';
 import { makeStyles } from '../../hooks/use-theme';
 import { isFavorite, keyOf, kindOf, type Item } from '../../services/saved/items';
-import { StatusBadge } from '../ui/badge';
 import { Card } from '../ui/card';
-import { Disc } from '../ui/disc';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/row';
 import { Skeleton } from '../ui/skeleton';
+import { Subject } from '../ui/subject';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { SwipeToRemove } from './swipe-to-remove';
@@ -30,28 +29,10 @@ interface Props extends KeptProps<Item> {
   children: ReactNode;
 }
 
-function Subject({ item, caption }: Pick<Props, 'item' | 'caption'>) {
-  const styles = useStyles();
+function subjectOf(item: Item) {
+  if (!isFavorite(item)) return { subject: item, past: item.state !== 'pending' };
   const { player } = item;
-  const { name, subjectId } = isFavorite(item) ? { ...item.player, subjectId: null } : item;
-  return (
-    <Row gap={10} style={styles.subject}>
-      <Disc teamId={player ? player.teamId : subjectId} name={player?.name} />
-      <View style={styles.words}>
-        <Row gap={6}>
-          <Text variant="title" style={styles.name}>
-            {name}
-          </Text>
-          {player && (isFavorite(item) || item.state === 'pending') && (
-            <StatusBadge status={player.status} />
-          )}
-        </Row>
-        <Text variant="caption" color="muted">
-          {caption}
-        </Text>
-      </View>
-    </Row>
-  );
+  return { subject: { subjectId: player.id, name: player.name, player } };
 }
 
 /** The frame of a saved pick or a favorite: it opens on a tap, and goes on a swipe or by its button. */
@@ -76,7 +57,7 @@ export function KeptCard({
       {(swiping) => (
         <Card style={styles.card}>
           <Touchable onPress={swiping ? undefined : onOpen} style={styles.body}>
-            <Subject item={item} caption={caption} />
+            <Subject {...subjectOf(item)} caption={caption} />
             {children}
             {note ? (
               <Row gap={6}>
@@ -125,9 +106,6 @@ export function KeptCardSkeleton() {
 const useStyles = makeStyles((colors) => ({
   card: { padding: 0 },
   body: { gap: SPACE.sm, padding: SPACE.md },
-  subject: { paddingRight: TOUCH - SPACE.md },
-  words: { flex: 1 },
-  name: { flexShrink: 1 },
   remove: { position: 'absolute', top: 10, right: 0 },
   ring: {
     position: 'absolute',

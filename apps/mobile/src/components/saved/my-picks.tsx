@@ -1,7 +1,7 @@
 import type { SavedPick } from '@overline/core/api/saved';
 import { pickRecord } from '@overline/core/settlement/record';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { Shelf } from '../../hooks/saved/use-shelf';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
@@ -33,13 +33,12 @@ function OwnRecord({ picks }: { picks: readonly SavedPick[] }) {
 
 interface Props {
   shelf: Shelf<'savedPicks'>;
-  pinned: ReactNode;
   /** The id of a pick to scroll to and single out. */
   linkedId: string | undefined;
   onRemove: (item: Item) => void;
 }
 
-export function MyPicks({ shelf, pinned, linkedId, onRemove }: Props) {
+export function MyPicks({ shelf, linkedId, onRemove }: Props) {
   const t = useT();
   const listRef = useRef<FlashListRef<PickRow>>(null);
   const rows = useMemo(() => pickRows(shelf.items), [shelf.items]);
@@ -51,7 +50,6 @@ export function MyPicks({ shelf, pinned, linkedId, onRemove }: Props) {
   return (
     <ShelfScreen
       shelf={shelf}
-      pinned={pinned}
       listRef={listRef}
       above={rows.length > 0 && <OwnRecord picks={shelf.items} />}
       data={rows}

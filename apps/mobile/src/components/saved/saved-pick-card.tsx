@@ -1,15 +1,13 @@
-import type { GameRef } from '@overline/core/api/common';
 import type { SavedPick } from '@overline/core/api/saved';
 import { shownState } from '@overline/core/league/game';
-import { teamById } from '@overline/core/teams/teams';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { finalFigure, isMargin } from '../../format/saved';
-import { useFormat, type Format } from '../../hooks/use-format';
+import { useFormat } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
 import { useT } from '../../hooks/use-t';
-import { hrefs } from '../../navigation/hrefs';
+import { chartHref } from '../../navigation/chart-href';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
 import { Text } from '../ui/text';
@@ -19,25 +17,11 @@ import { ResultBar } from './result-bar';
 const LOOKS = {
   pending: { color: 'muted', icon: 'time-outline' },
   hit: { color: 'green', icon: 'checkmark-circle' },
-  miss: { color: 'red', icon: 'close-circle-outline' },
-  void: { color: 'muted', icon: 'remove-circle-outline' },
+  miss: { color: 'red', icon: 'close-circle' },
+  void: { color: 'muted', icon: 'remove-circle' },
 } as const;
 
 type Progress = ReturnType<typeof shownState>;
-
-/** "BOS 110, NYK 104 · Jan 5" once there is a result. */
-function gameCaption(format: Format, game: GameRef): string {
-  if (game.state !== 'final') return format.game(game);
-  const score = (teamId: string, points: number | null) =>
-    `${teamById(teamId).abbr} ${format.line(points)}`;
-  const result = `${score(game.awayId, game.awayScore)}, ${score(game.homeId, game.homeScore)}`;
-  return format.dotted(result, format.day(game.day));
-}
-
-function chartAddress(pick: SavedPick, started: boolean): string {
-  if (!pick.player) return hrefs.game(pick.gameId, { ...pick, team: pick.subjectId });
-  return hrefs.player(pick.subjectId, { ...pick, before: started ? pick.game.day : undefined });
-}
 
 function Result({ pick, progress }: { pick: SavedPick; progress: Progress }) {
   const t = useT();
@@ -77,9 +61,13 @@ export function SavedPickCard(props: KeptProps<SavedPick> & { singledOut: boolea
   return (
     <KeptCard
       {...props}
-      caption={gameCaption(format, game)}
+      caption={
+        game.state === 'final'
+          ? format.dotted(format.score(game), format.day(game.day))
+          : format.game(game)
+      }
       warning={started || pick.offered ? undefined : t('common.lineUnavailable')}
-      onOpen={() => router.push(chartAddress(pick, started))}
+      onOpen={() => router.navigate(chartHref(pick, started))}
     >
       <Row>
         <View style={styles.terms}>

@@ -1,4 +1,5 @@
 import { FREE, type KeptKind } from '@overline/core/accounts/gating';
+import { otherSport } from '@overline/core/sports';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
@@ -27,7 +28,7 @@ export function FreePlaces({ kind, sport, placesTaken: used }: Props) {
   const limit = FREE[kind];
   return (
     <Card
-      onPress={() => router.push(hrefs.paywall(LIMIT_REASONS[kind], sport))}
+      onPress={() => router.navigate(hrefs.paywall(LIMIT_REASONS[kind], sport))}
       style={styles.places}
     >
       <View style={styles.count}>
@@ -50,10 +51,10 @@ export function FreePlaces({ kind, sport, placesTaken: used }: Props) {
   );
 }
 
-export function OtherSport({ kind, elsewhere }: Props) {
+export function OtherSport({ kind, sport: shown, elsewhere: count }: Props) {
   const t = useT();
-  if (!elsewhere) return null;
-  const { sport, count } = elsewhere;
+  if (!count) return null;
+  const sport = otherSport(shown);
   return (
     <Touchable onPress={() => setSport(sport)} style={styles.other}>
       <Icon name="swap-horizontal" size={16} color="muted" />
@@ -85,7 +86,7 @@ export function VisitorShelf({ kind }: Pick<Props, 'kind'>) {
       title={t(`saved.${kind}.emptyTitle`)}
       text={t(`saved.${kind}.visitor`)}
     >
-      <Button label={t('common.signIn')} onPress={() => router.push(hrefs.signIn())} />
+      <Button label={t('common.signIn')} onPress={() => router.navigate(hrefs.signIn())} />
       <Button
         variant="plain"
         label={t(`saved.${kind}.browse`)}

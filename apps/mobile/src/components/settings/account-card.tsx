@@ -32,8 +32,10 @@ export function AccountCard({ email, plans }: { email?: string; plans: readonly 
           </Text>
         </View>
       </Row>
-      {!email && <Button label={t('common.signIn')} onPress={() => router.push(hrefs.signIn())} />}
-      <Touchable onPress={() => router.push(hrefs.plan())} style={styles.plan}>
+      {!email && (
+        <Button label={t('common.signIn')} onPress={() => router.navigate(hrefs.signIn())} />
+      )}
+      <Touchable onPress={() => router.navigate(hrefs.plan())} style={styles.plan}>
         <Text style={styles.words}>{t('plans.manage')}</Text>
         {pressing && <PlanStatus status={pressing.status} />}
         <Icon name="chevron-forward" size={16} color="muted" />

@@ -3,7 +3,7 @@ import type { Choice } from '../ui/choice';
 import type { IconName } from '../ui/icon';
 import { OptionSheet } from '../ui/option-sheet';
 import { Text } from '../ui/text';
-import { SettingRow } from './settings-section';
+import { SettingRow } from './setting-row';
 
 interface Props<Value> extends Choice<Value> {
   icon: IconName;

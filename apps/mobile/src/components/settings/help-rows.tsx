@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/layout';
 import { useT } from '../../hooks/use-t';
 import { openOutside } from '../../services/outside-links';
-import { Text } from '../ui/text';
-import { SettingRow } from './settings-section';
+import { SectionNote } from '../ui/section';
+import { SettingRow } from './setting-row';
 
 const HELPLINES = [
   { key: 'reset', name: '1-800-MY-RESET', number: '1-800-697-3738' },
@@ -14,9 +12,7 @@ export function HelpRows() {
   const t = useT();
   return (
     <>
-      <Text color="muted" style={styles.advice}>
-        {t('settings.play.advice')}
-      </Text>
+      <SectionNote text={t('settings.play.advice')} />
       {HELPLINES.map(({ key, name, number }) => (
         <SettingRow
           key={key}
@@ -31,5 +27,3 @@ export function HelpRows() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ advice: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs } });

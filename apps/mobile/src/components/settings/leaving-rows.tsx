@@ -6,7 +6,7 @@ import { AlertText } from '../ui/alert-text';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
-import { SettingRow } from './settings-section';
+import { SettingRow } from './setting-row';
 
 interface Props {
   leaving: ReturnType<typeof useLeaving>;

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { ScreenHeader } from '../ui/screen-header';
 import { ScrollScreen } from '../ui/scroll-screen';
-import { SectionHeading } from '../ui/section-heading';
+import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
 interface Props {
@@ -14,15 +14,14 @@ export function LegalPage({ title, sections }: Props) {
   return (
     <ScrollScreen title={title} header={<ScreenHeader modal title={title} />} gap={SPACE.xl}>
       {sections.map((section) => (
-        <View key={section.title} style={styles.section}>
-          <SectionHeading title={section.title} />
+        <Section key={section.title} title={section.title} gap={SPACE.sm}>
           <Text selectable style={styles.text}>
             {section.text}
           </Text>
-        </View>
+        </Section>
       ))}
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACE.sm }, text: { lineHeight: 24 } });
+const styles = StyleSheet.create({ text: { lineHeight: 24 } });

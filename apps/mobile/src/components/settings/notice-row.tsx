@@ -2,7 +2,7 @@ import { Linking, Platform, StyleSheet, Switch, View } from 'react-native';
 import type { NoticeSetting } from '../../hooks/account/use-notice-setting';
 import { useT } from '../../hooks/use-t';
 import { useTheme } from '../../hooks/use-theme';
-import { SettingRow } from './settings-section';
+import { SettingRow } from './setting-row';
 
 /** Only a picture of the state: the whole row around it is the control. */
 function SwitchFace({ on }: { on: boolean }) {

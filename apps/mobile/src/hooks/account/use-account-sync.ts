@@ -12,7 +12,7 @@ const RECEIPT_INTERVAL = 10_000;
 export function useAccountSync(): { confirming: boolean } {
   const holder = useAudience('account');
   const confirming = useReceipts(({ unverified }) =>
-    unverified.some(({ accountId }) => accountId === holder),
+    unverified.some(({ accountId, justBought }) => justBought && accountId === holder),
   );
   useQuery({
     queryKey: ['account-sync', holder],

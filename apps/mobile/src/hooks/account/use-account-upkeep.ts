@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { followStore } from '../../services/account/purchases';
-import { changeSettings } from '../../services/account/settings';
 import { followQueue } from '../../services/saved/replay';
 import { stopAll } from '../../services/ticks';
 import { useSession } from '../../store/session';
+import { useUnsentSettings } from '../../store/unsent-settings';
 import { useServices } from '../use-services';
 import { useLanguage } from '../use-t';
 import { useAccountSync } from './use-account-sync';
@@ -21,7 +21,7 @@ export function useAccountUpkeep(): void {
   );
   // Mail and pushes are written in what the phone shows, which "system" alone does not tell.
   useEffect(() => {
-    if (accountId) changeSettings({ language });
+    if (accountId) useUnsentSettings.setState({ language });
   }, [accountId, language]);
   useAccountSync();
   useNotices();

@@ -12,7 +12,7 @@ export interface NoticeSetting {
 export function useNoticeSetting(): NoticeSetting {
   const account = useAccount();
   const { wanted, permission, askAgain } = usePushPermission();
-  if (!account) return { state: 'visitor', toggle: () => router.push(hrefs.signIn()) };
+  if (!account) return { state: 'visitor', toggle: () => router.navigate(hrefs.signIn()) };
   if (wanted && permission === 'denied') return { state: 'denied', toggle: () => void askAgain() };
   return { state: wanted ? 'on' : 'off', toggle: () => changeSettings({ notifyResults: !wanted }) };
 }

@@ -38,7 +38,8 @@ export function usePaywall() {
   }
 
   const open = offers.filter(({ covered }) => !covered);
-  const selected = open.find(({ plan }) => plan === chosen) ?? open[0];
+  const selected =
+    open.find(({ plan }) => plan === chosen) ?? open.find(({ overlaps }) => !overlaps) ?? open[0];
   return { ...store, ...action, offers, selected, select, confirming };
 }
 

@@ -1,4 +1,4 @@
-import { PLAN_IDS, type PlanId } from '@overline/core/accounts/plans';
+import { PLAN_IDS, PLANS, type PlanId } from '@overline/core/accounts/plans';
 import { useQuery } from '@tanstack/react-query';
 import { isCovered, trialDays } from '../../services/account/purchases';
 import { useAccount } from '../../store/session';
@@ -12,6 +12,8 @@ export interface PlanOffer {
   price: string | undefined;
   trialDays: number;
   covered: boolean;
+  /** Whether it includes a sport that the account already has. */
+  overlaps: boolean;
 }
 
 export type StoreState = 'open' | 'closed' | 'offline' | 'failed' | 'loading';
@@ -40,6 +42,7 @@ export function usePlanOffers() {
     price: data?.find(({ id }) => id === plan)?.price,
     trialDays: trialDays(plan, account),
     covered: isCovered(plan, unlocked),
+    overlaps: PLANS[plan].sports.some((sport) => unlocked.includes(sport)),
   })).filter(({ price }) => price || !data?.length);
   return { offers, store: storeState(), retry: () => void refetch() };
 }

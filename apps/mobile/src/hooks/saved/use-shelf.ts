@@ -1,5 +1,6 @@
 import type { KeptKind } from '@overline/core/accounts/gating';
 import { groupBy } from '@overline/core/collections';
+import { otherSport } from '@overline/core/sports';
 import { MINUTE } from '@overline/core/time';
 import { useMemo } from 'react';
 import { withSport } from '../../services/saved/items';
@@ -23,9 +24,7 @@ export function useShelf<Kind extends KeptKind>(kind: Kind) {
     all,
     isUnsent,
     items: bySport.get(sport) ?? NONE,
-    elsewhere: [...bySport]
-      .map(([own, { length }]) => ({ sport: own, count: length }))
-      .find((group) => group.sport !== sport),
+    elsewhere: bySport.get(otherSport(sport))?.length ?? 0,
     /** Null where a plan lifts this sport's limit. */
     placesTaken: useUnlockedSports().includes(sport) ? null : taken,
   };

@@ -50,6 +50,8 @@ export const plans = {
   subscribe: 'Subscribe',
   afterTrial: 'Free for %{days} days, then %{cost} until you cancel.',
   billed: 'Billed today: %{cost} until you cancel.',
+  overlap: 'It doesn’t cancel your one-sport plan.',
+  uncovered: 'Your plan doesn’t cover %{sport}.',
   restore: 'Restore purchases',
   news: {
     closed: 'Purchases aren’t open in this build. Everything in the free plan works.',

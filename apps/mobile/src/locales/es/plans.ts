@@ -53,6 +53,8 @@ export const plans: Translation<typeof english> = {
   subscribe: 'Suscribirme',
   afterTrial: 'Gratis por %{days} días; luego, %{cost} hasta que canceles.',
   billed: 'Se cobra hoy: %{cost} hasta que canceles.',
+  overlap: 'No cancela tu plan de un deporte.',
+  uncovered: 'Tu plan no incluye %{sport}.',
   restore: 'Restaurar compras',
   news: {
     closed: 'Las compras no están abiertas en esta versión. Todo el plan gratis funciona.',

@@ -43,7 +43,7 @@ export async function buyPlan(
   if (trial && !trialDays(plan, account)) return 'trialUsed';
   const purchase = await billing.purchase(plan, { trial });
   if (purchase.status !== 'purchased') return purchase.status;
-  keepReceipts(account.id, [purchase.receipt]);
+  keepReceipts(account.id, [purchase.receipt], { justBought: true });
   const failure = await verifyReceipts();
   if (isCovered(plan, sportsUnlockedNow())) return 'unlocked';
   return failure ? resultOf(failure) : 'notValid';

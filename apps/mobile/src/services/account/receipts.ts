@@ -7,13 +7,26 @@ import { inTurn } from './in-turn';
 import { acceptAccount } from './settings';
 
 /** Receipts are kept before they are sent, so that no failure loses one that was paid for. */
-export function keepReceipts(accountId: string, receipts: readonly string[]): void {
+export function keepReceipts(
+  accountId: string,
+  receipts: readonly string[],
+  { justBought = false } = {},
+): void {
   useReceipts.setState(({ unverified }) => {
     const fresh = receipts.filter(
       (receipt) => !unverified.some((kept) => kept.receipt === receipt),
     );
-    return { unverified: [...unverified, ...fresh.map((receipt) => ({ accountId, receipt }))] };
+    return {
+      unverified: [...unverified, ...fresh.map((receipt) => ({ accountId, receipt, justBought }))],
+    };
   });
+}
+
+/** Frees a deleted account's receipts for the next one to restore. */
+export function dropReceipts(accountId: string): void {
+  useReceipts.setState(({ unverified }) => ({
+    unverified: unverified.filter((kept) => kept.accountId !== accountId),
+  }));
 }
 
 async function verifyOldestFirst(): Promise<ApiError | null> {

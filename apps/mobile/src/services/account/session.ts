@@ -1,11 +1,12 @@
 import { deleteAccount, signOut, type verifyCode } from '@overline/core/api/accounts';
 import type { ResponseOf } from '@overline/core/api/call';
 import { languageNow, translatorNow } from '../../locales/language';
-import { showBanner, useBanners } from '../../store/banners';
+import { showBanner } from '../../store/banners';
 import { usePreferences } from '../../store/preferences';
-import { endSession, onAccountLeft, startSession } from '../../store/session';
+import { endSession, startSession, useSession } from '../../store/session';
 import type { SettingChanges } from '../../store/unsent-settings';
 import { request } from '../api';
+import { dropReceipts } from './receipts';
 import { acceptAccount } from './settings';
 
 /** What a new account takes from this phone. */
@@ -27,10 +28,9 @@ export function leaveAccount(): void {
 }
 
 export async function eraseAccount(): Promise<void> {
+  const { account } = useSession.getState();
   await request(deleteAccount, {});
+  if (account) dropReceipts(account.id);
   endSession();
   showBanner({ text: translatorNow()('account.deleted') });
 }
-
-// Banners name the account's picks, and act on them.
-onAccountLeft(() => useBanners.setState({ banners: [] }));

@@ -1,13 +1,14 @@
-import { getAccount, updateAccount, type Account } from '@overline/core/api/accounts';
+import {
+  getAccount,
+  updateAccount,
+  type Account,
+  type Preferences,
+} from '@overline/core/api/accounts';
 import { translatorNow } from '../../locales/language';
 import { showBanner } from '../../store/banners';
 import { usePreferences } from '../../store/preferences';
 import { setAccount, sportsUnlockedNow, useSession } from '../../store/session';
-import {
-  clearUnsentSettings,
-  useUnsentSettings,
-  type SettingChanges,
-} from '../../store/unsent-settings';
+import { clearUnsentSettings, useUnsentSettings } from '../../store/unsent-settings';
 import { request } from '../api';
 import { inTurn } from './in-turn';
 
@@ -42,14 +43,12 @@ export function syncAccount(): Promise<void> {
 }
 
 /** Takes effect at once. A change that cannot be sent now goes with the next sync. */
-export function changeSettings(changes: SettingChanges): void {
+export function changeSettings(changes: Partial<Preferences>): void {
+  const { locale, theme } = { ...usePreferences.getState(), ...changes };
+  usePreferences.setState({ locale, theme });
   const { account } = useSession.getState();
-  if (!account) {
-    const { locale, theme } = { ...usePreferences.getState(), ...changes };
-    usePreferences.setState({ locale, theme });
-    return;
-  }
+  if (!account) return;
   useUnsentSettings.setState(changes);
-  acceptAccount(account);
+  setAccount({ ...account, ...changes });
   syncAccount().catch(() => undefined);
 }

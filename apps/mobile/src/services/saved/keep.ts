@@ -1,6 +1,7 @@
 import { hasRoom } from '@overline/core/accounts/gating';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { impactAsync } from 'expo-haptics';
 import { editQueue, ownQueue } from '../../store/save-queue';
 import { sportsUnlockedNow, useSession } from '../../store/session';
 import { signInThen } from '../account/sign-in-errand';
@@ -18,12 +19,20 @@ function add(item: Item): void {
     return openLimitPaywall(item);
   editQueue((queue) => enqueue(queue, { id: randomUUID(), action: 'add', item, held: false }));
   confirmAdded(item, onlineManager.isOnline());
+  impactAsync().catch(() => undefined);
+}
+
+/** An account that has just signed in may have no place left, which its list will tell. */
+async function addOnceKnown(item: Item): Promise<void> {
+  const { token } = useSession.getState();
+  await loadList(kindOf(item));
+  if (token === useSession.getState().token) add(item);
 }
 
 /** Saves a pick or stars a player, by way of Sign-in or the Paywall where one is needed. */
 export function keepItem(item: Item): void {
   if (useSession.getState().account) add(item);
-  else signInThen(kindOf(item), () => void loadList(kindOf(item)).then(() => add(item)));
+  else signInThen(kindOf(item), () => void addOnceKnown(item));
 }
 
 export function removeItem(item: Item): void {
