@@ -1,8 +1,9 @@
 import { getPicks } from '@overline/core/api/picks';
 import { getPlayer, searchPlayers } from '@overline/core/api/players';
 import { getDefense, getInjuries } from '@overline/core/api/research';
+import { chartModel, chartSample } from '@overline/core/chart/model';
 import { hitRate } from '@overline/core/samples/hit-rate';
-import { eligibleGames, windowGames, WINDOWS, windowValues } from '@overline/core/samples/sample';
+import { WINDOWS, windowValues } from '@overline/core/samples/sample';
 import { addDays } from '@overline/core/time';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -26,20 +27,23 @@ test('card, chart and server agree for any line and filter', async () => {
   }
   const next = await t.make.game('BOS@NYK', '2025-11-11T00:00Z');
   const { games, season } = await t.get(getPlayer, { id: ann.id });
-  const chart = (terms: any, window: any, filters = {}) => {
-    const shown = windowGames(eligibleGames(games, 'pts_reb', filters), window, season);
-    return hitRate(
-      shown.map(({ value }) => value),
-      terms,
-    );
+  const subject: any = {
+    sport: 'nba',
+    season,
+    log: games,
+    markets: ['pts_reb'],
+    teammates: [],
+    offers: [],
   };
+  const chart = (terms: any, window: any, filters = {}) =>
+    chartModel(chartSample(subject, { market: terms.market, window, ...filters }), terms).rate;
   const lines = fc.integer({ min: 4, max: 34 }).map((halves) => halves / 2);
 
   const filters = fc.record(
     {
       venue: fc.constantFrom('home', 'away'),
-      opponentId: fc.constantFrom('nba-nyk', 'nba-mia'),
-      minUsage: fc.nat(35),
+      opponent: fc.constantFrom('nba-nyk', 'nba-mia'),
+      min: fc.nat(35),
     },
     { requiredKeys: [] },
   );
@@ -55,8 +59,8 @@ test('card, chart and server agree for any line and filter', async () => {
         count(*) filter (where v <> ${line}::numeric)::int as sample
       from (
         select pts + reb as v from appearances join games g on g.id = game_id
-        where played and reb is not null and usage >= ${only.minUsage ?? 0}
-          and ${only.opponentId ?? 'nba-bos'} in (home_id, away_id)
+        where played and reb is not null and usage >= ${only.min ?? 0}
+          and ${only.opponent ?? 'nba-bos'} in (home_id, away_id)
           and (${!only.venue} or not neutral and (home_id = 'nba-bos') = ${only.venue === 'home'})
           and (${window !== 'season'} or season = 2026)
         order by day desc limit ${window === 'season' ? 999 : Number(window.slice(1))}

@@ -7,7 +7,7 @@ import { G, Path, Text } from 'react-native-svg';
 import { FONTS } from '../../constants/typography';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useTheme } from '../../hooks/use-theme';
-import { heightOf, middleOf, type Columns, type Scale } from './geometry';
+import { heightOf, middleOf, upright, type Columns, type Scale } from './geometry';
 
 interface Props {
   sample: ChartSample;
@@ -15,49 +15,8 @@ interface Props {
   scale: Scale;
 }
 
-/** A digit's width, and the drop from the middle of a capital to its baseline, in font sizes. */
-const DIGIT = 0.5;
-const HALF_CAPITAL = 0.4;
-const INSET = 5;
-
-/** Places text that reads upwards, centred on a column. */
-const upright = (x: number, y: number, size: number) => ({
-  transform: `translate(${x + size * HALF_CAPITAL} ${y}) rotate(-90)`,
-});
-
 const rival = ({ venue, opponentId }: LogEntry) =>
   `${venue === 'away' ? '@' : ''}${teamById(opponentId).abbr}`;
-
-/** Each value stands in the foot of its bar, or over a bar too short to hold it. */
-export const BarValues = memo(function BarValues({ sample, columns, scale }: Props) {
-  const { colors } = useTheme();
-  const { words } = useChartWords();
-  const texts = sample.bars.map(({ value }) => words.value(sample.market, value));
-  const longest = Math.max(...texts.map(({ length }) => length)) * DIGIT;
-  const fitting = Math.min(14, (columns.bar - 2) / longest);
-  const turned = fitting < 9;
-  const size = turned ? 10 : fitting;
-  const base = heightOf(scale, 0);
-  return (
-    <G fontFamily={FONTS.semibold} fontSize={size} textAnchor={turned ? 'start' : 'middle'}>
-      {sample.bars.map(({ value }, place) => {
-        const top = Math.min(base, heightOf(scale, value));
-        const inside = base - top >= size * (turned ? longest : 1) + 1.5 * INSET;
-        const x = middleOf(columns, place);
-        const y = (inside ? base : top - 2) - INSET;
-        return (
-          <Text
-            key={place}
-            fill={inside ? colors.page : colors.text}
-            {...(turned ? upright(x, y, size) : { x, y })}
-          >
-            {texts[place]}
-          </Text>
-        );
-      })}
-    </G>
-  );
-});
 
 /** Each bar's opponent and date. */
 export const BarCaptions = memo(function BarCaptions({ sample, columns }: Omit<Props, 'scale'>) {

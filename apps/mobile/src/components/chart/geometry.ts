@@ -86,3 +86,8 @@ export function barOutline(columns: Columns, scale: Scale, place: number, value:
   const cap = `q0 ${rise} ${corner} ${rise}h${tidy(width - 2 * corner)}q${corner} 0 ${corner} ${-rise}`;
   return `${start}v${tidy(way * length - rise)}${cap}V${base}z`;
 }
+
+/** Places text that reads upwards, centred on a column. */
+export function upright(x: number, y: number, fontSize: number) {
+  return { transform: `translate(${x + fontSize * 0.4} ${y}) rotate(-90)` };
+}

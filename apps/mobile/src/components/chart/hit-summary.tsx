@@ -71,12 +71,14 @@ function Averages() {
   }));
   return (
     <Text variant="caption" color="muted">
-      {format.dotted(
-        t('chart.average', { value: format.average(average) }),
-        t('chart.median', { value: format.line(median) }),
-        pushes > 0 && t('chart.pushes', { count: pushes }),
-        margin !== null && t('chart.covers', { margin: words.value('spread', margin) }),
-      )}
+      {average === null
+        ? ' '
+        : format.dotted(
+            t('chart.average', { value: format.average(average) }),
+            t('chart.median', { value: format.line(median) }),
+            pushes > 0 && t('chart.pushes', { count: pushes }),
+            margin !== null && t('chart.covers', { margin: words.value('spread', margin) }),
+          )}
     </Text>
   );
 }

@@ -1,13 +1,12 @@
 import { standingOf } from '@overline/core/chart/lines';
 import type { ChartSample } from '@overline/core/chart/model';
 import type { Terms } from '@overline/core/markets';
-import { judge } from '@overline/core/samples/hit-rate';
+import { judge, threshold } from '@overline/core/samples/hit-rate';
 import { useMemo } from 'react';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
-import { FONTS } from '../../constants/typography';
-import { useT } from '../../hooks/use-t';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../hooks/use-theme';
-import { Axes, BarCaptions, BarValues, SeasonStart } from './bar-labels';
+import { Axes, BarCaptions, SeasonStart } from './bar-labels';
+import { BarValues } from './bar-values';
 import {
   barOutline,
   CHART_HEIGHT,
@@ -30,12 +29,8 @@ interface Props {
   opened: number;
 }
 
-/** A bar this short has its value over it, where the word for a push would go. */
-const SHORT_BAR = 22;
-
 /** The drawing. All bars of a colour are one path, so a hundred cost little more than ten. */
 export function Plot({ sample, terms, columns, scale, lineY, opened }: Props) {
-  const t = useT();
   const { colors } = useTheme();
   const { room, slot, floor, density } = columns;
   const bars = useMemo(
@@ -48,7 +43,6 @@ export function Plot({ sample, terms, columns, scale, lineY, opened }: Props) {
     [sample, columns, scale],
   );
   const standing = (kind: string) => bars.filter(({ value }) => standingOf(value, terms) === kind);
-  const pushY = lineY - (heightOf(scale, 0) - lineY < SHORT_BAR ? 23 : 5);
   const layout = { sample, columns };
   return (
     <Svg width={room + GUTTER} height={CHART_HEIGHT} aria-hidden>
@@ -63,6 +57,7 @@ export function Plot({ sample, terms, columns, scale, lineY, opened }: Props) {
       )}
       {density === 'dense' ? <Axes {...layout} scale={scale} /> : <BarCaptions {...layout} />}
       <SeasonStart {...layout} />
+      {scale.least < 0 && <Path d={`M0 ${heightOf(scale, 0)}h${room}`} stroke={colors.rule} />}
       {Object.entries(STANDING_COLORS).map(([kind, color]) => (
         <Path
           key={kind}
@@ -74,21 +69,9 @@ export function Plot({ sample, terms, columns, scale, lineY, opened }: Props) {
         />
       ))}
       <Path d={`M0 ${lineY}h${room + GUTTER / 2}`} stroke={colors.text} strokeWidth={1.5} />
-      {density !== 'dense' && <BarValues {...layout} scale={scale} />}
-      {density === 'roomy' &&
-        standing('push').map(({ x }) => (
-          <Text
-            key={x}
-            x={x}
-            y={pushY}
-            textAnchor="middle"
-            fontFamily={FONTS.medium}
-            fontSize={9}
-            fill={colors.muted}
-          >
-            {t('verdicts.push').toUpperCase()}
-          </Text>
-        ))}
+      {density !== 'dense' && (
+        <BarValues {...layout} scale={scale} mark={threshold(terms.market, terms.line)} />
+      )}
       <VerdictDots
         marks={bars.map(({ x, value }) => ({ x, verdict: judge(value, terms) }))}
         y={floor + 11}

@@ -51,8 +51,8 @@ export function SaveButton({ player, saving }: Props) {
   const odds = format.odds(price.odds);
   const { line, side } = nearest;
   if (line !== terms.line || side !== terms.side) {
-    const name = (claim: typeof terms) =>
-      side === terms.side ? words.line(claim.market, claim.line) : format.terms(claim);
+    const name = (each: typeof terms) =>
+      side === terms.side ? words.line(each.market, each.line) : format.terms(each);
     const label = t('chart.useNearest', {
       wanted: name(terms),
       nearest: name({ ...terms, line, side }),
@@ -70,7 +70,11 @@ export function SaveButton({ player, saving }: Props) {
 
   const outcome = { ...terms, gameId: game.id, subjectId: owner.id };
   const saved = saving.isSaved(outcome);
-  const pick = team && side === 'yes' ? `${team.abbr} ${format.terms(terms)}` : format.terms(terms);
+  const claim = format.terms(terms);
+  const pick =
+    team && side === 'yes'
+      ? `${team.abbr} ${terms.market === 'moneyline' ? claim.toLowerCase() : claim}`
+      : claim;
   return (
     <Button
       variant={saved ? 'outline' : 'primary'}

@@ -38,7 +38,7 @@ function DefenseRow({
   const { teamId, lastSeason } = defense;
   const allowed = defense.allowed.find((row) => row.market === market);
   const disc = <Disc teamId={teamId} size={DISC} />;
-  const team = teamById(teamId).abbr;
+  const team = teamById(teamId).nickname;
   if (!allowed || market === 'moneyline')
     return (
       <ListRow

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,12 +18,15 @@ interface Props {
 export function Skeleton({ width = '100%', height = 14, radius = RADIUS.badge }: Props) {
   const { colors } = useTheme();
   const column = useColumn();
+  const reducedMotion = useReducedMotion();
+  // A screen under another fetches nothing, so its skeleton would shimmer unseen for ever.
+  const focused = useIsFocused();
   return (
     <Shimmer
       LinearGradient={LinearGradient}
       shimmerColors={[colors.track, `${colors.card}90`, colors.track]}
       width={typeof width === 'number' ? width : column.width}
-      stopAutoRun={useReducedMotion()}
+      stopAutoRun={reducedMotion || !focused}
       isInteraction={false}
       style={{ width, height, borderRadius: radius }}
     />
