@@ -46,7 +46,9 @@ export function FavoriteCard(props: KeptProps<Favorite>) {
   // His games are known only once the server has answered.
   const known = !props.unsent;
   const next = nextGame
-    ? t('saved.nextGame', { game: format.game(nextGame, player.teamId) })
+    ? t(nextGame.state === 'live' ? 'saved.gameOn' : 'saved.nextGame', {
+        game: format.game(nextGame, player.teamId),
+      })
     : t('saved.noNextGame');
   return (
     <KeptCard

@@ -10,7 +10,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/row';
 import { Skeleton } from '../ui/skeleton';
-import { Subject } from '../ui/subject';
+import { SubjectRow } from '../ui/subject-row';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { SwipeToRemove } from './swipe-to-remove';
@@ -30,9 +30,9 @@ interface Props extends KeptProps<Item> {
 }
 
 function subjectOf(item: Item) {
-  if (!isFavorite(item)) return { subject: item, past: item.state !== 'pending' };
+  if (!isFavorite(item)) return { subject: item, showStatus: item.state === 'pending' };
   const { player } = item;
-  return { subject: { subjectId: player.id, name: player.name, player } };
+  return { subject: { subjectId: player.id, name: player.name, player }, showStatus: true };
 }
 
 /** The frame of a saved pick or a favorite: it opens on a tap, and goes on a swipe or by its button. */
@@ -57,7 +57,7 @@ export function KeptCard({
       {(swiping) => (
         <Card style={styles.card}>
           <Touchable onPress={swiping ? undefined : onOpen} style={styles.body}>
-            <Subject {...subjectOf(item)} caption={caption} />
+            <SubjectRow {...subjectOf(item)} caption={caption} />
             {children}
             {note ? (
               <Row gap={6}>

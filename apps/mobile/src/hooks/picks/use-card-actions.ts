@@ -7,7 +7,7 @@ import { MINUTE } from '@overline/core/time';
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { hrefs } from '../../navigation/hrefs';
+import { chartHref } from '../../navigation/chart-href';
 import { callQuery, queryClient } from '../../services/query-client';
 import { useSavePick } from '../saved/use-save-pick';
 import { useServices } from '../use-services';
@@ -35,21 +35,13 @@ function prepare(card: Prop): () => void {
   };
 }
 
-function chartHref(card: Prop, window: SampleWindow, now: number): string {
-  const { player, game, subjectId, market, side, line } = card;
-  const chart = { market, side, line, window };
-  if (!player) return hrefs.game(game.id, { ...chart, team: subjectId });
-  // Once its game has started, only the games before it give the card's own figures.
-  const before = isUpcoming(cardState(card, now)) ? undefined : game.day;
-  return hrefs.player(player.id, { ...chart, before });
-}
-
 /** What any list of cards can do with one. */
 export function useCardActions() {
   const { clock } = useServices();
   const { isSaved, toggle } = useSavePick();
   const open = useCallback(
-    (card: Prop, window: SampleWindow) => router.navigate(chartHref(card, window, clock.now())),
+    (card: Prop, window: SampleWindow) =>
+      router.navigate(chartHref(card, !isUpcoming(cardState(card, clock.now())), window)),
     [clock],
   );
   return { isSaved, toggleSaved: toggle, open, prepare };

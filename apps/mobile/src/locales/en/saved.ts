@@ -44,6 +44,7 @@ export const saved = {
   margin: 'Margin',
   groups: { pending: 'Pending', hit: 'Hit', miss: 'Miss', void: 'Void' },
   nextGame: 'Next: %{game}',
+  gameOn: 'Under way: %{game}',
   noNextGame: 'No game scheduled',
   lastGame: 'Last game: %{game}',
   noLastGame: 'No games played yet',

@@ -49,6 +49,7 @@ export const saved: Translation<typeof english> = {
   margin: 'Diferencia',
   groups: { pending: 'Pendientes', hit: 'Acertadas', miss: 'Falladas', void: 'Anuladas' },
   nextGame: 'Próximo: %{game}',
+  gameOn: 'En juego: %{game}',
   noNextGame: 'Sin partido programado',
   lastGame: 'Último partido: %{game}',
   noLastGame: 'Aún no ha jugado',

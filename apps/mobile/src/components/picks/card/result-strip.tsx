@@ -1,7 +1,5 @@
-import type { GameRef } from '@overline/core/api/common';
 import type { RankedPick } from '@overline/core/api/picks';
 import { isTeamMarket } from '@overline/core/markets';
-import { teamById } from '@overline/core/teams/teams';
 import { RADIUS, SPACE } from '../../../constants/layout';
 import { numberFormats } from '../../../format/numbers';
 import { useFormat } from '../../../hooks/use-format';
@@ -28,11 +26,6 @@ function finalFigure({ market, actual }: RankedPick, t: Translate): string | nul
   return t(actual > 0 ? 'picks.card.wonBy' : 'picks.card.lostBy', { value: Math.abs(actual) });
 }
 
-function finalScore({ awayId, awayScore, homeId, homeScore }: GameRef): string | null {
-  if (awayScore === null || homeScore === null) return null;
-  return `${teamById(awayId).abbr} ${awayScore}–${homeScore} ${teamById(homeId).abbr}`;
-}
-
 /** How a started pick stands, with its final figure once there is one. */
 export function ResultStrip({ pick, state }: { pick: RankedPick; state: keyof typeof LOOKS }) {
   const styles = useStyles();
@@ -48,7 +41,7 @@ export function ResultStrip({ pick, state }: { pick: RankedPick; state: keyof ty
       </Text>
       <Text style={styles.figure}>{format.dotted(reason, finalFigure(pick, t))}</Text>
       <Text variant="caption" color="muted">
-        {finalScore(pick.game)}
+        {format.score(pick.game)}
       </Text>
     </Row>
   );
