@@ -44,7 +44,7 @@ export function MyPicks({ shelf, linkedId, onRemove }: Props) {
   const rows = useMemo(() => pickRows(shelf.items), [shelf.items]);
   const index = rows.findIndex((row) => row.type === 'pick' && row.pick.id === linkedId);
   useEffect(() => {
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
   }, [index]);
 
   return (
