@@ -5,7 +5,7 @@ import { findCluster } from '@overline/dev-server/launch/cluster';
 import { OwnDatabase } from '@overline/dev-server/launch/own-database';
 
 /** Where the clock stands in every journey: 11:00 Eastern on a Sunday, before any game. */
-export const MOMENT = '2025-11-16T16:00:00.000Z';
+const MOMENT = '2025-11-16T16:00:00.000Z';
 
 export interface Site {
   apiUrl: string;

@@ -6,10 +6,10 @@ interface Parts {
   body?: unknown;
 }
 
-export function pathOf<C extends Call>(call: C, parts: RequestOf<C>): string {
+function pathOf<C extends Call>(call: C, parts: RequestOf<C>): string {
   const { params = {}, query } = parts as Parts;
   const path = call.path.replace(/:(\w+)/g, (_, name: string) => params[name] ?? '');
-  return query ? `${path}?${new URLSearchParams(query)}` : path;
+  return query ? `${path}?${new URLSearchParams(query).toString()}` : path;
 }
 
 /** Makes a call as the app would, and fails on any refusal. */
