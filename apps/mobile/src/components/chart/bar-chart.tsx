@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useChart, type Chart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useLineMover } from '../../hooks/chart/use-line-mover';
+import { useSteady } from '../../hooks/chart/use-steady';
 import { useColumn } from '../../hooks/use-column';
 import { BarTargets } from './bar-targets';
 import { GameDetail } from './game-detail';
@@ -16,10 +17,10 @@ import { Plot } from './plot';
 /** The columns and scale stay the same objects while the line moves within them. */
 function useLayout({ sample: { bars, market, home }, terms }: Chart) {
   const { width } = useColumn();
-  const columns = useMemo(() => columnsFor(bars.length, width), [bars.length, width]);
+  const columns = useSteady(columnsFor(bars.length, width));
   const mark = threshold(market, terms.line);
-  const { least, most } = rangeOf(valuesOf(bars), [threshold(market, home.line), mark]);
-  const scale = useMemo(() => ({ least, most, floor: columns.floor }), [least, most, columns]);
+  const range = rangeOf(valuesOf(bars), [threshold(market, home.line), mark]);
+  const scale = useSteady({ ...range, floor: columns.floor });
   return { columns, scale, lineY: heightOf(scale, mark) };
 }
 

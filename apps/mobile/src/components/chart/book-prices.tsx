@@ -7,8 +7,8 @@ import { SPACE } from '../../constants/layout';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { ListRow } from '../ui/list-row';
 import { Row } from '../ui/row';
+import { Section } from '../ui/section';
 import { Text } from '../ui/text';
-import { Section } from './section';
 
 function Price({ book, offered }: { book: string; offered: OfferedLine | undefined }) {
   const { t, format } = useChartWords();

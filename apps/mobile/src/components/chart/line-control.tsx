@@ -72,7 +72,7 @@ const HomeLine = memo(function HomeLine() {
 export function LineControl() {
   const styles = useStyles();
   const { t, words } = useChartWords();
-  const { sample, terms, choose } = useChart();
+  const { terms, choose } = useChart();
   const { market, line } = terms;
   const { moveTo, moveBy } = useLineMover(market, line, choose);
   // The complaint lasts until the line moves.

@@ -1,7 +1,6 @@
-import { memo, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { RADIUS, TOUCH } from '../../constants/layout';
 import { makeStyles } from '../../hooks/use-theme';
 import { Icon } from '../ui/icon';
@@ -17,34 +16,41 @@ interface Place {
   scale: Scale;
 }
 
-interface Actions {
-  onDrag: (value: number) => void;
-  /** A tap on the line is meant for the bar behind it. */
-  onTap?: (x: number) => void;
+/** Turns a finger's height on the screen into a value, by the scale as it was when the drag began. */
+function useDrag({ y, scale }: Place, onDrag: (value: number) => void) {
+  const place = useRef({ y, scale });
+  const origin = useRef({ y, scale });
+  useLayoutEffect(() => {
+    place.current = { y, scale };
+  }, [y, scale]);
+  const onGrab = useCallback((fingerY: number) => {
+    origin.current = { ...place.current, y: place.current.y - fingerY };
+  }, []);
+  const onMove = useCallback(
+    (fingerY: number) => onDrag(valueAt(origin.current.scale, origin.current.y + fingerY)),
+    [onDrag],
+  );
+  return { onGrab, onMove };
 }
 
-interface GripProps extends Actions {
-  place: SharedValue<Place>;
+interface GripProps extends ReturnType<typeof useDrag> {
+  onTap?: (x: number) => void;
   style: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-const Grip = memo(function Grip({ place, onDrag, onTap, style, children }: GripProps) {
-  const origin = useSharedValue<Place | null>(null);
+const Grip = memo(function Grip({ onGrab, onMove, onTap, style, children }: GripProps) {
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
       .runOnJS(true)
       .activeOffsetY([-DRAG_AFTER, DRAG_AFTER])
-      .onBegin(({ absoluteY }) => origin.set({ ...place.get(), y: place.get().y - absoluteY }))
-      .onUpdate(({ absoluteY }) => {
-        const from = origin.get();
-        if (from) onDrag(valueAt(from.scale, from.y + absoluteY));
-      });
+      .onBegin(({ absoluteY }) => onGrab(absoluteY))
+      .onUpdate(({ absoluteY }) => onMove(absoluteY));
     const tap = Gesture.Tap()
       .runOnJS(true)
       .onStart(({ x }) => onTap?.(x));
     return Gesture.Race(drag, tap);
-  }, [place, origin, onDrag, onTap]);
+  }, [onGrab, onMove, onTap]);
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={style}>
@@ -61,16 +67,18 @@ const ARROWS = (
   </>
 );
 
-interface Props extends Place, Actions {
+interface Props extends Place {
   label: string;
   fixed: boolean;
+  onDrag: (value: number) => void;
+  /** A tap on the line is meant for the bar behind it. */
+  onTap: (x: number) => void;
 }
 
 /** The pill at the line's end. Screen readers move the line with the controls under the chart. */
 export function LineHandle({ y, scale, label, fixed, onDrag, onTap }: Props) {
   const styles = useStyles();
-  const place = useSharedValue({ y, scale });
-  useLayoutEffect(() => place.set({ y, scale }), [place, y, scale]);
+  const drag = useDrag({ y, scale }, onDrag);
   return (
     <View aria-hidden style={[styles.rail, { transform: [{ translateY: y - TOUCH / 2 }] }]}>
       <View testID="line-handle" style={styles.pill}>
@@ -80,8 +88,8 @@ export function LineHandle({ y, scale, label, fixed, onDrag, onTap }: Props) {
       </View>
       {!fixed && (
         <>
-          <Grip place={place} onDrag={onDrag} onTap={onTap} style={styles.band} />
-          <Grip place={place} onDrag={onDrag} style={styles.knob}>
+          <Grip {...drag} onTap={onTap} style={styles.band} />
+          <Grip {...drag} style={styles.knob}>
             {ARROWS}
           </Grip>
         </>

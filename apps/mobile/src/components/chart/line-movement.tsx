@@ -6,11 +6,10 @@ import { FONTS } from '../../constants/typography';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useColumn } from '../../hooks/use-column';
 import { useTheme } from '../../hooks/use-theme';
-import { ListRow } from '../ui/list-row';
 import { Row } from '../ui/row';
+import { Section, SectionNote } from '../ui/section';
 import { Text } from '../ui/text';
 import { GUTTER, heightOf } from './geometry';
-import { Section } from './section';
 
 const FLOOR = 70;
 const HEIGHT = FLOOR + 10;
@@ -80,10 +79,7 @@ export const LineMovement = memo(function LineMovement({ offer }: { offer: Offer
   if (first === last) {
     return (
       <Section title={t('chart.movement')}>
-        <ListRow
-          color="muted"
-          title={t('chart.unmoved', { line: opened, when: format.moment(first.at) })}
-        />
+        <SectionNote text={t('chart.unmoved', { line: opened, when: format.moment(first.at) })} />
       </Section>
     );
   }

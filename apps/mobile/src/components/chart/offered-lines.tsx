@@ -12,9 +12,9 @@ import { makeStyles } from '../../hooks/use-theme';
 import { Button } from '../ui/button';
 import { Meter } from '../ui/meter';
 import { Row } from '../ui/row';
+import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { Section } from './section';
 import { rateColor } from './tones';
 
 const FOLDED_LINES = 7;

@@ -44,4 +44,4 @@ export function TeamChart({ chart }: { chart: ReturnType<typeof useTeamChart> })
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ chart: { gap: SPACE.lg } });

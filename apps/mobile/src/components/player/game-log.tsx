@@ -8,10 +8,10 @@ import { SPACE } from '../../constants/layout';
 import { useSettledChart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { makeStyles } from '../../hooks/use-theme';
-import { Section } from '../chart/section';
 import { STANDING_COLORS } from '../chart/tones';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
+import { SectionHeading } from '../ui/section-heading';
 import { Text } from '../ui/text';
 
 const STANDING_ICONS = { above: 'caret-up', below: 'caret-down', push: 'remove' } as const;
@@ -20,7 +20,7 @@ export function GameLogHeading() {
   const { t, format, words } = useChartWords();
   const { subject, market } = useSettledChart().sample;
   return (
-    <Section
+    <SectionHeading
       title={t('player.log')}
       note={format.dotted(t(`chart.usage.${subject.sport}.column`), words.unit(market))}
     />
@@ -35,7 +35,7 @@ interface Props extends SampledGame {
 
 const LoggedGame = memo(function LoggedGame({ entry, value, subject, market, standing }: Props) {
   const styles = useStyles();
-  const { t, format, words } = useChartWords();
+  const { format, words } = useChartWords();
   const day = format.day(entry.day);
   const pairing = words.pairing(entry, subject.teamId);
   const result = words.result(entry);

@@ -11,11 +11,11 @@ import { useSettledChart, type Chart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import type { PlayerData } from '../../hooks/player/use-player';
 import { useT } from '../../hooks/use-t';
-import { Section } from '../chart/section';
 import { rateColor } from '../chart/tones';
 import { StatusBadge } from '../ui/badge';
 import { Disc } from '../ui/disc';
 import { ListRow } from '../ui/list-row';
+import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
 const DISC = 32;

@@ -1,15 +1,17 @@
 import type { SampledGame } from '@overline/core/samples/sample';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SPACE } from '../../constants/layout';
 import { useSettledChart } from '../../hooks/chart/use-chart';
 import type { PlayerData } from '../../hooks/player/use-player';
 import { useT } from '../../hooks/use-t';
 import { ChartPanel } from '../chart/chart-panel';
 import { OddsSections } from '../chart/odds-sections';
-import { ListRow } from '../ui/list-row';
 import { ListScreen } from '../ui/list-screen';
 import type { ShownQuery } from '../ui/query-view';
+import { SectionNote } from '../ui/section';
 import { GameLogHeading, GameLogRow } from './game-log';
 import { InjuryNote } from './injury-note';
 import { Matchup } from './matchup';
@@ -34,23 +36,25 @@ const Page = memo(function Page({ data, log, ...screen }: Props & { log: Sampled
       title={data.player.name}
       listRef={list}
       above={
-        <>
-          {data.injury && <InjuryNote injury={data.injury} />}
-          <ChartPanel />
+        <View style={styles.sections}>
+          <View style={styles.top}>
+            {data.injury && <InjuryNote injury={data.injury} />}
+            <ChartPanel />
+          </View>
           <Matchup
             data={data}
             onChart={() => list.current?.scrollToOffset({ offset: 0, animated })}
           />
           <OddsSections />
           <GameLogHeading />
-        </>
+        </View>
       }
       flush
       data={log}
       renderItem={renderGame}
       keyExtractor={gameKey}
       skeleton={null}
-      empty={<ListRow color="muted" title={t('common.noGames')} />}
+      empty={<SectionNote text={t('common.noGames')} />}
     />
   );
 });
@@ -59,3 +63,5 @@ const Page = memo(function Page({ data, log, ...screen }: Props & { log: Sampled
 export function PlayerPage(props: Props) {
   return <Page {...props} log={useSettledChart().sample.eligible} />;
 }
+
+const styles = StyleSheet.create({ sections: { gap: SPACE.lg }, top: { gap: SPACE.xs } });

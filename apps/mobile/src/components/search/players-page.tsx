@@ -1,30 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { SPACE } from '../../constants/layout';
 import type { PlayerSearch } from '../../hooks/search/use-player-search';
 import { useToday } from '../../hooks/use-now';
 import { useT } from '../../hooks/use-t';
 import { EmptyState } from '../ui/empty-state';
 import { IconButton } from '../ui/icon-button';
 import { ListScreen } from '../ui/list-screen';
-import { Row } from '../ui/row';
+import { RowsSkeleton } from '../ui/rows-skeleton';
 import { SectionHeading } from '../ui/section-heading';
-import { Repeat, Skeleton } from '../ui/skeleton';
 import { TextField } from '../ui/text-field';
 import { NoMatches } from './no-matches';
 import { PlayerRow, type ListedPlayer } from './player-row';
 import { RecentSearches } from './recent-searches';
 
 const LONGEST_SEARCH = 60;
-
-const SKELETON = (
-  <Repeat times={8} gap={0}>
-    <Row gap={10} style={{ height: 53 }}>
-      <Skeleton width={36} height={36} radius={RADIUS.pill} />
-      <Skeleton width="50%" />
-    </Row>
-  </Repeat>
-);
 
 interface Props {
   search: PlayerSearch;
@@ -111,7 +101,7 @@ export function PlayersPage({ search, pinned, autoFocus, ...screen }: Props) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PlayerRow player={item} onPress={() => open(item)} />}
       resetKey={`${sport} ${typed}`}
-      skeleton={SKELETON}
+      skeleton={<RowsSkeleton />}
       empty={
         typed ? (
           <NoMatches search={search} />

@@ -41,7 +41,7 @@ export function useChartAddress(): [Choice, Choose] {
   useEffect(() => {
     if (!unwritten) return undefined;
     const timer = setTimeout(() => {
-      const changes: [string, string | number | undefined][] = Object.entries(unwritten);
+      const changes = Object.entries<string | number | undefined>({ ...unwritten });
       route.setParams(
         Object.fromEntries(changes.map(([name, value]) => [name, value?.toString()])),
       );

@@ -4,6 +4,7 @@ import type { LogEntry } from '@overline/core/samples/log';
 import type { Sport } from '@overline/core/sports';
 import { teamById } from '@overline/core/teams/teams';
 import { useMemo } from 'react';
+import { resultText } from '../../format/results';
 import type { Translate } from '../../locales/translate';
 import { useFormat, type Format } from '../use-format';
 import { useT } from '../use-t';
@@ -28,12 +29,8 @@ function chartWords(t: Translate, format: Format) {
     standing: (standing: Standing) =>
       t(standing === 'push' ? 'verdicts.push' : `chart.${standing}`),
     /** "W 118–109". */
-    result({ teamScore: own, opponentScore: other }: LogEntry) {
-      if (own === null || other === null) return null;
-      const decided = own > other ? 'win' : 'loss';
-      return `${t(`results.${own === other ? 'tie' : decided}.short`)} ${format.record(own, other)}`;
-    },
-    /** "36 min", "54 snaps". */
+    result: (entry: LogEntry) => resultText(t, entry),
+    /** "36 minutes", "54 snaps". */
     usage: (sport: Sport, { usage }: LogEntry) =>
       usage === null ? null : t(`chart.usage.${sport}.amount`, { count: Math.round(usage) }),
     /** A combo's "27 PTS + 5 REB". */

@@ -1,9 +1,4 @@
-import {
-  chartModel,
-  chartSample,
-  type ChartModel,
-  type SampleChoice,
-} from '@overline/core/chart/model';
+import { chartModel, chartSample, type ChartModel } from '@overline/core/chart/model';
 import type { ChartSubject } from '@overline/core/chart/subject';
 import {
   createContext,
@@ -18,6 +13,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useDebounced } from '../use-debounced';
 import { useChartAddress, type Choose } from './use-chart-address';
+import { useSteady } from './use-steady';
 
 export interface Chart extends ChartModel {
   choose: Choose;
@@ -42,7 +38,7 @@ interface Props {
 export function ChartProvider({ subjects, children }: Props) {
   const [{ team, side, line, ...others }, choose] = useChartAddress();
   const subject = subjects.find(({ teamId }) => teamId === team) ?? subjects[0];
-  const sampleChoice = useShallow((choice: SampleChoice) => choice)(others);
+  const sampleChoice = useSteady(others);
   const sample = useMemo(() => chartSample(subject, sampleChoice), [subject, sampleChoice]);
   const chart = useMemo(
     () => ({ ...chartModel(sample, { side, line }), choose }),
