@@ -40,6 +40,14 @@ async function signIn(address?: string, preferences?: object) {
   return verifyCode.response.parse((await verify(email, code, preferences)).body);
 }
 
+it('sends mail through a local relay whose certificate is self-signed', async () => {
+  const relay = await testSmtp({ selfSigned: true });
+  await smtpMail({ SMTP_URL: relay.url, MAIL_FROM: 'hello@overline.test' })
+    .send({ to: 'fan@example.com', ...codeMail('123456', 'en') })
+    .finally(relay.stop);
+  expect(relay.codeFor('fan@example.com')).toBe('123456');
+});
+
 describe('signing in', () => {
   it('takes an address in any case or spacing as one account', async () => {
     const { account } = await signIn('case@example.com');

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server that keeps what it is sent. It can be stopped, and started on the same port. */
-export async function testSmtp() {
+export async function testSmtp({ selfSigned = false } = {}) {
   const inbox: { to: string; raw: string }[] = [];
   const state = { refusing: false };
   let server: any;
@@ -19,7 +19,7 @@ export async function testSmtp() {
 
   async function start() {
     server = new SMTPServer({
-      disabledCommands: ['STARTTLS', 'AUTH'],
+      disabledCommands: selfSigned ? ['AUTH'] : ['STARTTLS', 'AUTH'],
       disableReverseLookup: true,
       closeTimeout: 1,
       onData,
