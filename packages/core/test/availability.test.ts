@@ -33,6 +33,18 @@ test('a report speaks for its own game only, though its status stays on show', (
   expect(now.statusOf(ace.id)).toBe('OUT');
 });
 
+test('a typed row speaks for the next game, unless that is weeks away', () => {
+  const ruledOut = (day: string) => {
+    const listings = [listed(ace, { day }, 'out', { source: 'sheet', reportedAt: at(day) })];
+    const facts = { players: [ace], recent: [], listings };
+    return league('nfl', '2026-12-05T18:00Z', [week3], facts).availability.isRuledOut(
+      ace.id,
+      week3,
+    );
+  };
+  expect(['2026-11-24', '2026-01-12'].map(ruledOut)).toEqual([true, false]);
+});
+
 test('a status clears when his team reports on its next game, or he plays', () => {
   const doubt = listed(ace, week2, 'questionable');
   expect(saturday([doubt, listed(third, week3, 'active')]).statusOf(ace.id)).toBe('active');

@@ -5,9 +5,10 @@ import { lastDailyRun } from '@overline/core/picks/daily-run';
 import { fillPlaces } from '@overline/core/picks/ranking';
 import { SPORTS, type Sport } from '@overline/core/sports';
 import { easternDay, MINUTE } from '@overline/core/time';
-import { eq, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import { raiseVersion } from '../database/data-version.ts';
 import { Database } from '../database/database.ts';
+import { oddsBoards } from '../database/schema/odds.ts';
 import { pickRuns } from '../database/schema/picks.ts';
 import { JobQueue } from '../jobs/job-queue.ts';
 import { Snapshots, type Snapshot } from '../league/snapshots.ts';
@@ -107,12 +108,23 @@ async function freezeStarted({ tx }: Snapshot, league: League, listed: ListedPic
   return picks;
 }
 
+/** Odds dated ahead of their load begin to count later, with no load to say so. */
+async function hasOddsSince({ tx, at }: Snapshot, { schedule }: League, ranAt: number) {
+  const slate = schedule.slate().map(({ id }) => id);
+  const since = and(
+    inArray(oddsBoards.gameId, slate),
+    between(oddsBoards.updatedAt, ranAt + 1, at),
+  );
+  return (await tx.$count(oddsBoards, since)) > 0;
+}
+
 async function isDue({ snapshot, league, sport, inForce }: Turn, quietFor: number) {
   const [last] = await snapshot.tx.select().from(pickRuns).where(eq(pickRuns.sport, sport));
   if (!last || last.ranAt < lastDailyRun(snapshot.at)) return true;
   const { version, changedAt } = loadedVersion(snapshot, sport);
   const quiet = !quietFor || Date.now() - (changedAt ?? 0) >= quietFor;
-  if (version !== last.loadedVersion && quiet) return true;
+  const loaded = version !== last.loadedVersion;
+  if (loaded ? quiet : await hasOddsSince(snapshot, league, last.ranAt)) return true;
   const standing = await standingPicks(snapshot, league, inForce.picks);
   return standing.length < inForce.picks.length;
 }

@@ -2,6 +2,7 @@ import type { RankedPick } from '@overline/core/api/picks';
 import type { League } from '@overline/core/league/league';
 import { bestPrice } from '@overline/core/odds/best-odds';
 import { pickStage } from '@overline/core/picks/freezing';
+import { easternDay } from '@overline/core/time';
 import { readGrader } from '../league/read-grades.ts';
 import { readMarketQuotes } from '../league/read-quotes.ts';
 import type { Snapshot } from '../league/snapshots.ts';
@@ -44,10 +45,18 @@ export async function rankedViews(snapshot: Snapshot, league: League, listed: Li
   }));
 }
 
+/** Until a day has a list of its own, the one in force stands for it, if its games reach that far. */
+async function readDaysList(snapshot: Snapshot, { schedule }: League, day: string) {
+  const own = await readList(snapshot, schedule.sport, day);
+  if (own || day < easternDay(snapshot.at)) return own;
+  const list = await readList(snapshot, schedule.sport);
+  return list?.picks.some(({ gameId }) => schedule.knownGame(gameId).day >= day) ? list : undefined;
+}
+
 /** A day's last list. With no day: the list in force or, while that is empty, the last one played. */
 export async function shownList(snapshot: Snapshot, league: League, day?: string) {
   const { sport } = league.schedule;
-  let list = await readList(snapshot, sport, day);
+  let list = await (day ? readDaysList(snapshot, league, day) : readList(snapshot, sport));
   let standing = await standingPicks(snapshot, league, list?.picks ?? []);
   if (!day && !standing.length) {
     list = await readLastPlayedList(snapshot, sport);

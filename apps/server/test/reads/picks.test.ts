@@ -58,7 +58,7 @@ test('no route gives a locked pick to a visitor, a free account or another sport
   const t = await slate();
   const locked = (await t.all()).picks[2];
   for (const token of [undefined, await t.tokenFor(), await t.tokenFor('nfl_monthly')]) {
-    for (const input of [{}, { date: '2026-01-10' }, { market: 'pts', page: 1 }]) {
+    for (const input of [{}, { date: '' }, { date: '2026-01-10' }, { market: 'pts', page: 1 }]) {
       const list = await t.get(getPicks, input, token);
       expect([names(list), list.lockedCount]).toEqual([['Ann', 'Bo'], 2]);
     }
@@ -78,6 +78,16 @@ test('yesterday’s free pick is hidden while today’s list locks it', async ()
     picks: [{ name: 'Ann' }],
     lockedCount: 1,
   });
+});
+
+test('before a day’s first run, that day has the list in force', async () => {
+  const t = await slate();
+  const eve = '2026-01-09T22:30Z';
+  await t.make.board(t.early, 'pts', eve, { [t.cal.id]: over() });
+  await t.job.run('nba', Date.parse(eve));
+  t.clock.set('2026-01-10T07:00Z');
+  expect(names(await t.all({ date: '2026-01-10' }))).toEqual(['Cal']);
+  expect(names(await t.all({ date: '2026-01-11' }))).toEqual([]);
 });
 
 test('a pick leaves at once when its player is ruled out or its line withdrawn', async () => {
@@ -132,6 +142,16 @@ test('a game called off before its start leaves the list and the track record', 
   await t.job.runWhereDue(0);
   const list = await t.all();
   expect([names(list), list.monthRecord.voids]).toEqual([['Bo', 'Dee'], 0]);
+});
+
+test('odds dated ahead of their load are ranked once their time comes', async () => {
+  const t = await slate();
+  await t.make.board(t.late, 'reb', '2026-01-10T11:05Z', { [t.dee.id]: over(120, 0.5) });
+  await t.job.runWhereDue(0);
+  expect(names(await t.all())).toEqual(['Ann', 'Bo', 'Cal', 'Dee']);
+  t.clock.set('2026-01-10T11:06Z');
+  await t.job.runWhereDue(0);
+  expect(names(await t.all())).toEqual(['Dee', 'Ann', 'Bo', 'Cal', 'Dee']);
 });
 
 test('jobs that overlap or repeat publish one list', async () => {

@@ -13,6 +13,11 @@ export const sportSchema = z.enum(SPORTS);
 export const marketSchema = z.enum(MARKET_KEYS);
 export const sideSchema = z.enum(SIDES);
 export const sportQuery = z.object({ sport: sportSchema });
+/** `date=` with nothing after it asks for no day in particular. */
+export const dateParam = z
+  .union([daySchema, z.literal('')])
+  .transform((day) => day || undefined)
+  .optional();
 export const idParams = z.object({ id: idSchema });
 export const doneSchema = z.object({ ok: z.literal(true) });
 

@@ -3,6 +3,7 @@ import { PERIODS, SCORE_TYPES } from '../league/team-form.ts';
 import type { Call } from './call.ts';
 import {
   averagesSeasonSchema,
+  dateParam,
   daySchema,
   gameRefSchema,
   idParams,
@@ -31,7 +32,7 @@ export const getGames = {
   path: '/games',
   summary: 'One day’s games; with no date, those of the nearest day that has any',
   access: 'public',
-  query: sportQuery.partial().extend({ date: daySchema.optional() }),
+  query: sportQuery.partial().extend({ date: dateParam }),
   response: z.object({
     updatedAt: momentSchema,
     day: daySchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PROP_SORTS } from '../picks/ranking.ts';
 import type { Call } from './call.ts';
 import {
+  dateParam,
   daySchema,
   gameRefSchema,
   gradeSchema,
@@ -57,7 +58,7 @@ export const getPicks = {
   path: '/picks',
   summary: 'The recommended picks: the present list, or the last list of a day',
   access: 'tiered',
-  query: sportQuery.extend({ date: daySchema.optional() }),
+  query: sportQuery.extend({ date: dateParam }),
   response: z.object({
     updatedAt: momentSchema,
     day: daySchema.nullable().describe('The day the list was made; null with no list'),

@@ -1,5 +1,5 @@
 import { compareKeys, groupBy, remember } from '../collections.ts';
-import { easternDay } from '../time.ts';
+import { daysBetween, easternDay } from '../time.ts';
 import type { Game } from './game.ts';
 import { LISTING_SOURCES, type Designation, type Listing } from './player.ts';
 import type { Schedule } from './schedule.ts';
@@ -12,6 +12,9 @@ export interface PlacedListing extends Listing {
 
 const RULED_OUT: readonly Designation[] = ['out', 'doubtful', 'reserve', 'assigned'];
 const ABSENT: readonly Designation[] = ['out', 'reserve', 'assigned'];
+
+/** A typed row reaches over a bye week to the next game, but not into the next season. */
+const TYPED_REACH_DAYS = 16;
 
 function newestFirst(a: PlacedListing, b: PlacedListing): number {
   return (
@@ -57,7 +60,10 @@ export class Availability {
           () => schedule.gamesOf(teamId).find(({ day }) => day >= forDay) ?? null,
         );
         // A publisher names the game's own day, so its report on a postponed game speaks for none.
-        const own = listing.source === 'sheet' || game?.day === forDay ? game : null;
+        const reaches = ({ day }: Game) =>
+          day === forDay ||
+          (listing.source === 'sheet' && daysBetween(forDay, day) <= TYPED_REACH_DAYS);
+        const own = game && reaches(game) ? game : null;
         return { ...listing, gameId: own?.id ?? null, day: own?.day ?? forDay };
       })
       .filter(({ reportedAt, teamId, day }) => {

@@ -42,7 +42,7 @@ export class Schedule {
     return this.byId.get(id);
   }
 
-  /** For an id that was stored with a pick: a game is never deleted. */
+  /** For an id that was stored with a pick, whose game is never deleted. */
   knownGame(id: string): Game {
     const game = this.game(id);
     if (!game) throw new Error(`No game has the id ${id}.`);
