@@ -22,6 +22,9 @@ export function seasonOfSlot(sport: Sport, slot: string): number {
   return isWeek(slot) ? parseInt(slot) : seasonOfDay(sport, slot);
 }
 
+/** Whether a game with this id has been loaded. */
+export type HasGame = (id: string) => Promise<boolean>;
+
 /** Gathers what a reader finds in one file. */
 export class Collector {
   readonly boards = new BoardCollector();
@@ -31,6 +34,8 @@ export class Collector {
   private readonly players = new Map<string, PlayerRecord>();
   private readonly aliases = new Map<string, AliasRecord>();
   private readonly sets = new Map<string, { place: Place; entries: Map<string, Entry> }>();
+
+  constructor(readonly hasGame: HasGame) {}
 
   skip(reason: string, count = 1): void {
     if (count) this.skipped[reason] = (this.skipped[reason] ?? 0) + count;

@@ -1,8 +1,9 @@
 import { basename } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { sum } from '@overline/core/numbers';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Database, type Tx } from '../database/database.ts';
+import { games } from '../database/schema/league.ts';
 import { lastLoads } from '../database/schema/loads.ts';
 import { JobQueue } from '../jobs/job-queue.ts';
 import { FileFault } from './files/file-fault.ts';
@@ -75,11 +76,13 @@ export class Loader {
     inTransaction: InTransaction,
   ) {
     const files = (await Promise.all(paths.map((path) => listFiles(path)))).flat();
+    const hasGame = (id: string) =>
+      inTransaction(async (tx) => (await tx.$count(games, eq(games.id, id))) > 0);
     const reports: FileReport[] = [];
     for (const [index, path] of files.entries()) {
       options.onProgress?.({ path, index, total: files.length });
       try {
-        const contents = await readFile(path);
+        const contents = await readFile(path, hasGame);
         reports.push(await inTransaction((tx) => this.write(tx, path, contents, options)));
       } catch (error) {
         if (!(error instanceof FileFault)) throw error;

@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { Collector } from './collector.ts';
+import { Collector, type HasGame } from './collector.ts';
 import { csvTables } from './files/csv-tables.ts';
 import { FileFault } from './files/file-fault.ts';
 import { parquetTable } from './files/parquet-table.ts';
@@ -88,9 +88,9 @@ async function collect(bytes: Buffer, found: Collector): Promise<string> {
   return ODDS_JSON;
 }
 
-/** Reads a whole file into records, or throws a FileFault. It never touches the database. */
-export async function readFile(path: string): Promise<FileContents> {
-  const found = new Collector();
+/** Reads a whole file into records, or throws a FileFault. It writes nothing. */
+export async function readFile(path: string, hasGame: HasGame): Promise<FileContents> {
+  const found = new Collector(hasGame);
   const kind = await collect(await readBytes(path), found);
   return { kind, records: found.finish(), skipped: found.skipped };
 }

@@ -7,6 +7,7 @@ import { sportOfId } from '@overline/core/sports';
 import { and, desc, eq, notInArray, type SQL } from 'drizzle-orm';
 import { lockAccount } from '../accounts/account-lock.ts';
 import { Database, type Db } from '../database/database.ts';
+import { games } from '../database/schema/league.ts';
 import { savedPicks } from '../database/schema/saved.ts';
 import { ApiError } from '../http/api-error.ts';
 import { Snapshots, type Snapshot } from '../league/snapshots.ts';
@@ -112,6 +113,10 @@ export class SavedPicks {
       requireRoom(keeper, 'savedPicks', row.sport, counted);
       const [stored] = await tx.insert(savedPicks).values(row).onConflictDoNothing().returning();
       if (!stored) throw new ApiError('id_taken', 'This id is in use. Save with a new one.');
+      // The insert may have waited on a load that deleted the game, for being on a wrong day.
+      if (!(await tx.$count(games, eq(games.id, row.gameId)))) {
+        throw new ApiError('line_unavailable', 'This game has moved to another day.');
+      }
       return stored;
     });
   }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { Loader } from '../../src/loads/loader.ts';
+import { PickJob } from '../../src/picks/pick-job.ts';
 import { Settlement } from '../../src/saved/settlement.ts';
 import { testServer, type TestServer } from '../support/server.ts';
 import { testUser } from '../support/users.ts';
@@ -119,5 +120,24 @@ it.each([
     expect(await user.savedPicks()).toMatchObject([{ state: 'void', voidReason: 'postponed' }]);
     expect(await user.notices()).toHaveLength(1);
     expect((await user.log()).filter((game) => game.day >= day)).toMatchObject([{ day: newDay }]);
+  },
+);
+
+it.each([
+  ['is gone', 7, '2025-10-18', '2025-10-19', false],
+  ['stays for its published pick', 8, '2025-10-25', '2025-10-26', true],
+])(
+  'settles a pick saved on odds of a wrong day, whose game %s',
+  async (_, week, wrongDay, day, published) => {
+    const user = await saveOn(wrongDay, 'rec_yds');
+    if (published) await server.app.get(PickJob).run('nfl');
+    await played(week, day);
+    await caught(week, 12);
+
+    expect(await user.savedPicks()).toMatchObject([{ state: 'hit', game: { day } }]);
+    expect(await user.notices()).toHaveLength(1);
+    const { games } = (await user.call('GET', `/games?sport=nfl&date=${wrongDay}`)).body;
+    expect(games).toMatchObject(published ? [{ state: 'postponed' }] : []);
+    expect((await user.call('GET', `/picks?sport=nfl&date=${wrongDay}`)).status).toBe(200);
   },
 );

@@ -108,6 +108,13 @@ describe('a typed player', () => {
     ]);
   });
 
+  it('is two men when two teams have him on alternate days', async () => {
+    const days = [1, 2, 3, 4, 5, 6, 7, 8];
+    const rows = days.map((day) => `nba,2026-12-0${day},${day % 2 ? 'BOS' : 'DET'},Al Pine,9`);
+    await load(csv('sport,date,team,player,pts', ...rows));
+    expect(await lines('select id from players')).toEqual(['nba-al-pine', 'nba-al-pine-2']);
+  });
+
   it('is corrected by a later row under another spelling, and back again', async () => {
     await load(games, typed('13,DET,Ike Rowe Jr.,1'), typed('13,DET,ike rowe,2'));
     expect(await caught()).toEqual(['nfl-ike-rowe-jr 2']);

@@ -8,12 +8,17 @@ import { readFile } from '../../src/loads/read-file.ts';
 import { catches, csv, nflStats, oddsSheet, scratchFolder } from './files.ts';
 
 const { save } = scratchFolder();
-const read = (contents: string | Buffer) => readFile(save(contents));
+const noGames = () => Promise.resolve(false);
+const read = (contents: string | Buffer) => readFile(save(contents), noGames);
 
 const CLEAN = csv(
   'sport,date,away,home,time,home_spread,total',
   'nba,2026-12-18,NYK,BOS,19:30,-6.5,221.5',
   'nfl,2026-12-06,DET,GB,13:00,,47',
+);
+const LONG = csv(
+  'sport,date,away,home,home_spread,total',
+  ...Array(120).fill('nba,2026-12-18,NYK,BOS,-6.5,221.5'),
 );
 const dated = (first: string, second: string) =>
   CLEAN.replace('2026-12-18', first).replace('2026-12-06', second);
@@ -56,6 +61,16 @@ describe('a file as people save it', () => {
     expect(records).toEqual((await read(CLEAN)).records);
   });
 
+  it.each(['Player Points', 'pts'])('reads the market %j', async (key) => {
+    expect(await read(priced('120').replace('player_points', key))).toEqual(
+      await read(priced('120')),
+    );
+  });
+
+  it('reads a long file with no last line end', async () => {
+    expect(await read(LONG.trimEnd())).toEqual(await read(LONG));
+  });
+
   it.each([
     [
       ['+110', '−110', 'EVEN', '"+1,200"', '-999900'],
@@ -64,6 +79,14 @@ describe('a file as people save it', () => {
     [
       ['2.1', '1.5', '2', '13', '101'],
       [110, -200, 100, 1200, 10_000],
+    ],
+    [
+      ['1.91', '1.5', '3', '+110'],
+      [-110, -200, 200, 110],
+    ],
+    [
+      ['-110', '120', '2.5'],
+      [-110, 120, 150],
     ],
   ])('reads the prices %j', async (written, american) => {
     const { records } = await read(priced(...written));
@@ -93,6 +116,10 @@ describe('a bad file', () => {
     ['a renamed column', stats.replace('receiving_yards', 'yds'), /line 1.*"receiving_yards"/],
     ['a cut in a row', stats.slice(0, -12), /line 3.*cut off/],
     ['a cut in a typed row', CLEAN.slice(0, -7), /line 3/],
+    ['a cut at a decimal point', `${CLEAN}nba,2026-12-19,NYK,BOS,,,221.`, /line 4.*cut off/],
+    ['a cut in the last cell', LONG.slice(0, -3), /line 121.*"221".*cut off/],
+    ['a cut before the last cell', LONG.slice(0, -6), /line 121.*cut off/],
+    ['a cut that was saved again', `${LONG.slice(0, -9)}\n`, /line 121.*cut off/],
     ['a cut in a quote', `${CLEAN}nba,"Dec 1`, /line 4.*cut off/],
     ['a cut in gzip', gzipSync(stats).subarray(0, 80), /cut off/],
     ['a cut in JSON', '[{"id": "e1",\n"sport_key": "bask', /cut off/],
@@ -104,7 +131,13 @@ describe('a bad file', () => {
     ['an unknown team', CLEAN.replace('GB', 'Packrs'), /line 3.*"Packrs" is not an NFL team/],
     ['a word for a number', CLEAN.replace('47', 'high'), /line 3, column "total"/],
     ['an unquoted decimal comma', CLEAN.replace('-6.5', '-6,5'), /line 2.*8 cells/],
-    ['mixed notations', priced('-110', '120', '1.91'), /line 4.*1\.91.*American/],
+    ['a price that is too short', priced('-110', '120', '1.200'), /line 4.*1\.2 .*American/],
+    ['a price in either notation', priced('1.9', '1.8', '1.7', '-110', '120'), /line 6.*ambiguous/],
+    [
+      'a price in the place of the line',
+      oddsSheet(GAME, 'player_assists,Over,Dario Pell,5.5,-110'),
+      /line 2.*below 0/,
+    ],
     ['Latin-1', Buffer.from(`Líneas\n${CLEAN}`, 'latin1'), /not UTF-8/],
     ['UTF-16', Buffer.from(CLEAN, 'utf16le'), /not UTF-8/],
     ['nothing', '', /empty/],
@@ -118,7 +151,7 @@ describe('a bad file', () => {
   it('is refused past the size limit, packed or unpacked', async () => {
     const path = save(CLEAN);
     truncateSync(path, MAX_BYTES + 1);
-    await expect(readFile(path)).rejects.toThrow(/limit of 256 MB/);
+    await expect(readFile(path, noGames)).rejects.toThrow(/limit of 256 MB/);
     const megabyte = gzipSync(Buffer.alloc(2 ** 20));
     await expect(read(Buffer.concat(Array(257).fill(megabyte)))).rejects.toThrow(/limit of 256 MB/);
   });

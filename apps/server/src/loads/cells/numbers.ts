@@ -1,4 +1,4 @@
-import type { Price } from '../board-collector.ts';
+import { EVEN, type Price } from '../board-collector.ts';
 import type { Style } from '../files/table.ts';
 import { refuse, type Cell } from './columns.ts';
 
@@ -42,10 +42,18 @@ export const MAX_PRICE = 100_000_000;
 export const line: Cell<number> = (text, style) =>
   /^(pk|pick|pick ?['’]?em|even)$/i.test(text) ? 0 : decimal(-MAX_LINE, MAX_LINE)(text, style);
 
+/** 1.200 tells nothing, since its mark may be one for thousands. */
+function notationIn(text: string): Price['notation'] {
+  if (/^[+\-−–—]/.test(text)) return 'American';
+  return /^\d[.,]\d\d?$/.test(text) ? 'decimal' : undefined;
+}
+
 export const price: Cell<Price> = (text, style) => {
-  if (/^(ev|evs|evens?)$/i.test(text)) return 'even';
-  const value = toNumber(text, style);
-  return Math.abs(value) <= MAX_PRICE ? value : refuse(text, 'a price such as -110, 1.91 or EVEN');
+  if (/^(ev|evs|evens?)$/i.test(text)) return { figure: EVEN, notation: 'American' };
+  const figure = toNumber(text, style);
+  return Math.abs(figure) <= MAX_PRICE
+    ? { figure, notation: notationIn(text) }
+    : refuse(text, 'a price such as -110, 1.91 or EVEN');
 };
 
 /** 34, 34.5 or 34:30, which a spreadsheet saves as 34:30:00. */

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseWhole } from 'csv-parse/sync';
 import { dateOrderIn } from '../cells/dates.ts';
+import { CutOffWatch } from './cut-off.ts';
 import { FileFault } from './file-fault.ts';
 import type { Style, Table } from './table.ts';
 
@@ -54,14 +55,15 @@ function rowReader(body: Buffer, header: string[], delimiter: string, firstLine:
     new FileFault(`${cells.length} cells under a header of ${header.length}; ${hint}`, where);
 
   const eachRow: Table['eachRow'] = async ({ places, shortRows }, take) => {
-    const last: { cutOff?: FileFault } = {};
+    const cutOff = new CutOffWatch(header.length);
     await eachRecord(body, { delimiter, firstLine }, (cells, where) => {
       if (cells.length > header.length && !cells.slice(header.length).every(isBlank)) {
         throw miscount(cells, `put quotes around a cell that holds "${delimiter}"`, where);
       }
-      const isShort = cells.length < header.length;
-      last.cutOff = isShort ? miscount(cells, 'the file may be cut off', where) : undefined;
-      if (last.cutOff && !shortRows) throw last.cutOff;
+      if (cells.length < header.length && !shortRows) {
+        throw miscount(cells, 'the file may be cut off', where);
+      }
+      cutOff.see(cells, where);
       // Files joined end to end repeat their header.
       if (header.every((name, place) => name === cells[place]?.trim())) return;
       take(
@@ -69,7 +71,7 @@ function rowReader(body: Buffer, header: string[], delimiter: string, firstLine:
         where,
       );
     });
-    if (last.cutOff && !/[\r\n]/.test(body.subarray(-1).toString())) throw last.cutOff;
+    cutOff.check(/[\r\n][ \t]*$/.test(body.subarray(-256).toString()));
   };
   return eachRow;
 }

@@ -1,16 +1,16 @@
 import { filled, optional, present, type Row } from '../cells/columns.ts';
 import { day, dayAndTime } from '../cells/dates.ts';
 import { count, minutes } from '../cells/numbers.ts';
-import { flag, oneOf, pairing, personName, position, text } from '../cells/words.ts';
+import { flag, oneOf, pairing, personName, position } from '../cells/words.ts';
 import type { GameFacts } from '../records.ts';
 import { defineFormat } from './format.ts';
-import { counts, leagueTeam, REGULAR_SEASON, SEASON } from './hoopr.ts';
+import { counts, espnKey, leagueTeam, REGULAR_SEASON, SEASON } from './hoopr.ts';
 import { SKIPS } from './skips.ts';
 
 const columns = {
   ...SEASON,
   game_date: filled(day),
-  athlete_id: present((id) => `espn:${text(id).replace(/\.0$/, '')}`),
+  athlete_id: present(espnKey),
   athlete_display_name: present(personName),
   team_abbreviation: present(leagueTeam),
   opponent_team_abbreviation: present(leagueTeam),

@@ -5,7 +5,7 @@ import { count } from '../cells/numbers.ts';
 import { flag, pairing, text } from '../cells/words.ts';
 import type { GameFacts } from '../records.ts';
 import { defineFormat } from './format.ts';
-import { counts, leagueTeam, REGULAR_SEASON, SEASON } from './hoopr.ts';
+import { counts, espnKey, leagueTeam, REGULAR_SEASON, SEASON } from './hoopr.ts';
 import { SKIPS } from './skips.ts';
 
 const CUP_FINAL = 'CC';
@@ -25,7 +25,7 @@ export const hooprSchedule = defineFormat({
   kind: 'hoopR schedule',
   columns: {
     ...SEASON,
-    id: filled(text, 'game_id'),
+    id: filled(espnKey, 'game_id'),
     date: filled(dayAndTime, 'start_date'),
     neutral_site: present(flag),
     status_type_name: filled(state),
@@ -60,7 +60,7 @@ export const hooprSchedule = defineFormat({
       awayFirstHalf: row.away_linescores?.[0],
       awaySecondHalf: row.away_linescores?.[1],
     };
-    const keys = { publisherId: `espn:${row.id}` };
+    const keys = { publisherId: row.id };
     found.game('schedule', facts.state === 'final' ? { ...facts, ...result } : facts, keys);
   },
 });

@@ -1,4 +1,5 @@
 import { remember } from '@overline/core/collections';
+import { gameId } from '@overline/core/league/game';
 import { MARKETS } from '@overline/core/markets';
 import { SPORTS, type Sport } from '@overline/core/sports';
 import { teamsNamed } from '@overline/core/teams/teams';
@@ -33,7 +34,7 @@ type OddsRow = Row<typeof columns>;
 
 /** The rows that give one start to one pair of teams. */
 interface OddsEvent {
-  /** The layout names no sport, and "Miami" at "Atlanta" could be either until a prop tells. */
+  /** The layout names no sport, and "Miami" at "Atlanta" could be either. */
   sports: Sport[];
   undecided: { row: OddsRow; where: string }[];
   game?: { id: string; facts: GameFacts & { quotedAt: number } };
@@ -63,18 +64,31 @@ function readQuote(event: OddsEvent, row: OddsRow, found: Collector, where: stri
   if (!event.game || updatedAt > event.game.facts.quotedAt) event.game = gameOf(row, sport, found);
   if (row.in_play) return found.skip(SKIPS.inPlay);
   if (!key || !isOffered(key.market, sport)) return found.skip(SKIPS.otherMarket);
-  const { id: gameId, facts } = event.game;
-  const board = { gameId, market: key.market, alternate: key.alternate, book, updatedAt };
+  const { id, facts } = event.game;
+  const board = { gameId: id, market: key.market, alternate: key.alternate, book, updatedAt };
   const outcome = { label, player: row.description, price: row.price, point, where };
   readOutcome(found, facts, board, outcome);
 }
 
-function readUndecided(event: OddsEvent, found: Collector): void {
+/** For an event whose props don't tell: the one sport in which those teams meet that day. */
+async function scheduledSport(row: OddsRow, found: Collector, where: string): Promise<Sport> {
+  const { commence_time: start, home_team: home, away_team: away } = row;
+  const scheduled: Sport[] = [];
+  for (const sport of SPORTS) {
+    const ids = teamsNamed(sport, home).flatMap((host) =>
+      teamsNamed(sport, away).map((guest) => gameId(sport, start.day, [host.id, guest.id])),
+    );
+    for (const id of ids) if (await found.hasGame(id)) scheduled.push(sport);
+  }
+  const [sport, other] = scheduled;
+  if (sport && !other) return sport;
+  const cure = "write the teams' full names";
+  throw new FileFault(`"${away}" at "${home}" could be either sport; ${cure}`, where);
+}
+
+async function readUndecided(event: OddsEvent, found: Collector): Promise<void> {
   for (const { row, where } of event.undecided) {
-    if (event.sports.length > 1) {
-      const teams = `"${row.away_team}" at "${row.home_team}"`;
-      throw new FileFault(`${teams} could be either sport; write the teams' full names`, where);
-    }
+    if (event.sports.length > 1) event.sports = [await scheduledSport(row, found, where)];
     try {
       readQuote(event, row, found, where);
     } catch (error) {
@@ -105,6 +119,6 @@ export const oddsSheet: Format = {
   async read(table, found) {
     const events = new Map<string, OddsEvent>();
     await byEvent(events).read(table, found);
-    for (const event of events.values()) readUndecided(event, found);
+    for (const event of events.values()) await readUndecided(event, found);
   },
 };

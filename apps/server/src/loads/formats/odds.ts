@@ -1,5 +1,6 @@
 import { MARKET_KEYS, MARKETS, type Market } from '@overline/core/markets';
 import { WHOLE_GAME } from '@overline/core/odds/boards';
+import { foldName } from '@overline/core/names';
 import type { Sport } from '@overline/core/sports';
 import { teamsNamed } from '@overline/core/teams/teams';
 import type { Price } from '../board-collector.ts';
@@ -16,18 +17,18 @@ interface MarketKey {
   alternate: boolean;
 }
 
+/** Whoever types a sheet may use Overline's own key for a market, and any case or spacing. */
 const BY_ODDS_KEY = new Map(
-  MARKET_KEYS.flatMap((market): [string, MarketKey][] => {
-    const { oddsKey } = MARKETS[market];
-    return [
-      [oddsKey, { market, alternate: false }],
-      [`${oddsKey}_alternate`, { market, alternate: true }],
-      [`alternate_${oddsKey}`, { market, alternate: true }],
-    ];
-  }),
+  MARKET_KEYS.flatMap((market) =>
+    [MARKETS[market].oddsKey, market].map(foldName).flatMap((key): [string, MarketKey][] => [
+      [key, { market, alternate: false }],
+      [`${key} alternate`, { market, alternate: true }],
+      [`alternate ${key}`, { market, alternate: true }],
+    ]),
+  ),
 );
 
-export const marketKey = (key: string) => BY_ODDS_KEY.get(key.toLowerCase());
+export const marketKey = (key: string) => BY_ODDS_KEY.get(foldName(key));
 
 export const isOffered = (market: Market, sport: Sport) =>
   (MARKETS[market].sport ?? sport) === sport;
@@ -57,10 +58,12 @@ function subjectOf(game: GameFacts, market: Market, { label, player }: Outcome):
   return player;
 }
 
-function reasonToSkip(market: Market, { label, player }: Outcome): string | undefined {
+function reasonToSkip(market: Market, { label, player, point = 0 }: Outcome): string | undefined {
   if (market === 'moneyline' && /^(draw|tie)$/i.test(label)) return SKIPS.otherMarket;
   if (market !== 'td') return undefined;
   if (/^(no|under)$/i.test(label)) return SKIPS.noOutcome;
+  // Two touchdowns or more is another market.
+  if (point > 1) return SKIPS.otherMarket;
   return NOT_A_PLAYER.test(player ?? '') ? SKIPS.notAPlayer : undefined;
 }
 
@@ -76,9 +79,12 @@ export function readOutcome(
   if (reason) return found.skip(reason);
   const { label, price, where } = outcome;
   // A decimal price of 1 pays nothing: books post it on a line that they have suspended.
-  if (price === undefined || price === 1) return found.skip(SKIPS.noPrice);
+  if (price === undefined || price.figure === 1) return found.skip(SKIPS.noPrice);
   const line = FIXED_LINES[board.market] ?? outcome.point;
   if (line === undefined) throw new FileFault('"point" must give the line');
+  if (line < 0 && board.market !== 'spread') {
+    throw new FileFault(`"point" is ${line}, but only a spread's line can be below 0`);
+  }
   const subject = subjectOf(game, board.market, outcome);
   found.boards.add(board, { subject, line, under: /^under$/i.test(label), price, where });
 }

@@ -22,7 +22,7 @@ function startTime(cell: string): string | undefined {
 
 /** "2025-26", or one year: a basketball season goes by either of its two. */
 function seasonNumber(league: Sport, date: string, written: string): number {
-  const [, first, second] = /^(\d{4})(?:\s?[-–/]\s?(\d{2}|\d{4}))?$/.exec(written) ?? [];
+  const [, first, second] = /^(\d{4})(?:\.0|\s?[-–/]\s?(\d{2}|\d{4}))?$/.exec(written) ?? [];
   const [year, usual] = [Number(first), seasonOfDay(league, date)];
   const season = league === 'nba' && (second || year === usual - 1) ? year + 1 : year;
   return Math.abs(season - usual) <= 1 ? season : refuse(written, `a season that ${date} is in`);

@@ -36,6 +36,16 @@ function sharesNoDay(person: Person, { facts }: PlayerRow): boolean {
   return !person.rows.some((own) => own.facts.days?.some((day) => facts.days?.includes(day)));
 }
 
+const MOST_SPELLS = 3;
+
+/** Nor does a traded player keep coming back to a team, as rows on alternate days would have it. */
+function couldBeTraded(person: Person, { facts }: PlayerRow): boolean {
+  const here = new Set(facts.days);
+  const days = [...here, ...person.rows.flatMap((own) => own.facts.days ?? [])].sort();
+  const arrivals = days.filter((day, at) => here.has(day) && !here.has(days[at - 1] ?? ''));
+  return arrivals.length <= MOST_SPELLS;
+}
+
 /** A football player who gets props and a defender or lineman are two men, whatever their names. */
 function positionsClash({ position }: Person, { sport, facts }: PlayerRow): boolean {
   return (
@@ -54,7 +64,8 @@ function mayBe(row: PlayerRow) {
     if (positionsClash(person, row)) return false;
     if (isTeammate) return alike === LIKENESS.reworded || sharesNoDay(person, row);
     const isPublished = person.rows.some(({ source }) => source !== 'sheet');
-    return (isPublished || alike === LIKENESS.exact) && sharesNoDay(person, row);
+    if (!isPublished && alike !== LIKENESS.exact) return false;
+    return sharesNoDay(person, row) && couldBeTraded(person, row);
   };
 }
 

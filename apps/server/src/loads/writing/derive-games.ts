@@ -7,6 +7,8 @@ import { sourceGames } from '../../database/schema/loads.ts';
 import { oddsBoards } from '../../database/schema/odds.ts';
 import { movedAway } from '../merge.ts';
 import { among, replaceRows } from './bulk.ts';
+import { dropPhantoms } from './drop-phantoms.ts';
+import type { Meant } from './place-boards.ts';
 import { resolveGame } from './resolve-game.ts';
 import { isSame } from './tally.ts';
 import type { Write } from './write.ts';
@@ -39,14 +41,11 @@ async function withBookLines({ tx }: Write, resolved: readonly Game[]): Promise<
   });
 }
 
-/** Writes these games again from their sources. `turned` are new, or have a new ending. */
-export async function deriveGames(
-  write: Write,
-  ids: ReadonlySet<string>,
-  phantoms: ReadonlySet<string>,
-) {
+/** Writes these games again from their sources. `turned` are new or gone, or have a new ending. */
+export async function deriveGames(write: Write, ids: ReadonlySet<string>, phantoms: Meant) {
   if (!ids.size) return { changed: [], turned: [] };
   const { tx, loadedAt } = write;
+  const gone = await dropPhantoms(write, phantoms);
   const sources = await tx.select().from(sourceGames).where(among(sourceGames.gameId, ids));
   const stored = await tx.select().from(games).where(among(games.id, ids));
   const held = new Map(stored.map((game) => [game.id, game]));
@@ -59,5 +58,6 @@ export async function deriveGames(
     (game) => !isSame(held.get(game.id), game),
   );
   await replaceRows(tx, games, ['id'], changed);
-  return { changed, turned: changed.filter(({ id, ending }) => held.get(id)?.ending !== ending) };
+  const turned = changed.filter(({ id, ending }) => held.get(id)?.ending !== ending);
+  return { changed: [...changed, ...gone], turned: [...turned, ...gone] };
 }

@@ -10,7 +10,7 @@ import { emptyTally } from './tally.ts';
 import type { Write } from './write.ts';
 
 /** From the id that an odds file gives a game to the id of the game that it means. */
-type Meant = ReadonlyMap<string, string>;
+export type Meant = ReadonlyMap<string, string>;
 
 async function readMeant({ tx, sport }: Write, touched: ReadonlySet<string>): Promise<Meant> {
   if (!touched.size) return new Map();
@@ -47,9 +47,12 @@ function placed(board: BoardRecord & Partial<PlacedBoard>, meant: Meant): Placed
 }
 
 /** Moves the boards that belong to another game now. Returns every board of both games. */
-async function moveStored(write: Write, meant: Meant, phantoms: ReadonlySet<string>) {
+async function moveStored(write: Write, meant: Meant, phantoms: Meant) {
   const { tx } = write;
-  const inDoubt = or(among(oddsBoards.gameId, phantoms), among(oddsBoards.quotedAs, meant.keys()));
+  const inDoubt = or(
+    among(oddsBoards.gameId, phantoms.keys()),
+    among(oddsBoards.quotedAs, meant.keys()),
+  );
   const stored = meant.size ? await tx.select().from(oddsBoards).where(inDoubt) : [];
   const astray = stored.filter((board) => placed(board, meant).gameId !== board.gameId);
   const vacated = new Set(astray.map(({ gameId }) => gameId));
@@ -76,7 +79,7 @@ export async function placeBoards(
 ) {
   const idsOf = (rows: readonly { gameId: string }[]) => rows.map(({ gameId }) => gameId);
   const meant = await readMeant(write, new Set(idsOf([...changedGames, ...loaded])));
-  const phantoms = new Set([...meant.keys()].filter((id) => meant.get(id) !== id));
+  const phantoms = new Map([...meant].filter(([quoted, real]) => quoted !== real));
   const moved = await moveStored(write, meant, phantoms);
   const arriving = await withOneSpelling(
     write,
