@@ -10,6 +10,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [{ name: 'journeys' }, { name: 'screenshots', testMatch: 'screenshots.ts' }],
   use: {
     launchOptions: { executablePath: findChromium(chromium.executablePath()) },
     viewport: { width: 390, height: 844 },
