@@ -114,7 +114,7 @@ test('the line moves by every control, and Save follows it', async ({ page, open
   await expect(line).toHaveValue('14.5');
   await backToBook();
 
-  await page.getByRole('slider').click({ position: { x: 12, y: 1 }, force: true });
+  await page.getByRole('slider').click({ position: { x: 12, y: 10 } });
   await expect.poll(value).toBeLessThan(main);
   const low = await value();
   const top = (await tab('Points').boundingBox())!.y;

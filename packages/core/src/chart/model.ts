@@ -54,7 +54,7 @@ export interface ChartModel {
   sample: ChartSample;
   terms: Terms;
   rate: HitRate;
-  /** These very terms where a book offers them. */
+  /** The offer closest to the terms, which may be the terms themselves. */
   nearest: OfferedLine | undefined;
 }
 

@@ -1,6 +1,6 @@
 import { valuesOf } from '@overline/core/chart/model';
 import { threshold } from '@overline/core/samples/hit-rate';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useChart, type Chart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
@@ -19,7 +19,7 @@ function useLayout({ sample: { bars, market, home }, terms }: Chart) {
   const { width } = useColumn();
   const columns = useSteady(columnsFor(bars.length, width));
   const mark = threshold(market, terms.line);
-  const range = rangeOf(valuesOf(bars), [threshold(market, home.line), mark]);
+  const range = rangeOf([...valuesOf(bars), threshold(market, home.line)], mark);
   const scale = useSteady({ ...range, floor: columns.floor });
   return { columns, scale, lineY: heightOf(scale, mark) };
 }

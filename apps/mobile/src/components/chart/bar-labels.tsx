@@ -15,6 +15,8 @@ interface Props {
   scale: Scale;
 }
 
+const FULL_DATE_SLOT = 62;
+
 const rival = ({ venue, opponentId }: LogEntry) =>
   `${venue === 'away' ? '@' : ''}${teamById(opponentId).abbr}`;
 
@@ -41,7 +43,7 @@ export const BarCaptions = memo(function BarCaptions({ sample, columns }: Omit<P
               fill={colors.muted}
               {...(turned ? upright(x, floor + 50, size) : { x, y: floor + 46 })}
             >
-              {format.numericDay(entry.day)}
+              {slot >= FULL_DATE_SLOT ? format.day(entry.day) : format.numericDay(entry.day)}
             </Text>
           </Fragment>
         );

@@ -77,7 +77,10 @@ export function BarValues({ sample: { bars, market }, columns, scale, mark }: Pr
     const fit = (columns.bar - 1.5) / (text.length * DIGIT.width);
     return { value, text, fit, turned: fit < SIZE.least };
   });
-  const level = Math.min(SIZE.most, ...labels.flatMap(({ fit, turned }) => (turned ? [] : fit)));
+  const level = Math.min(
+    SIZE.most,
+    ...labels.map(({ fit, turned }) => (turned ? SIZE.turned : fit)),
+  );
   const [base, lineY] = [heightOf(scale, 0), heightOf(scale, mark)];
   return labels.map(({ value, text, turned }, place) => {
     const size = turned ? SIZE.turned : level;

@@ -20,7 +20,7 @@ export const GameDetail = memo(function GameDetail({ sample, place, onOpen }: Pr
   const [earlier, game, later] = [bars[place - 1], bars[place], bars[place + 1]];
   if (!game) return null;
   const { entry, value } = game;
-  const figure = `${words.value(market, value)} ${words.unit(market)}`;
+  const figure = words.namedValue(market, value);
   const parts = words.parts(market, entry);
   return (
     <Card style={styles.card}>

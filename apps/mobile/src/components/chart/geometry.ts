@@ -54,13 +54,13 @@ export interface Scale extends Range {
   floor: number;
 }
 
-/** Zero, every bar and each mark; but a far-off mark waits at the edge, and flattens no bars. */
-export function rangeOf(values: readonly number[], marks: readonly number[]): Range {
+/** Zero, the values and the line's mark; but a far-off mark waits at the edge, and flattens no bars. */
+export function rangeOf(values: readonly number[], mark: number): Range {
   const least = Math.min(0, ...values);
   const most = Math.max(1, ...values);
   const slack = 2 * (most - least);
-  const near = marks.map((mark) => clamp(mark, { least: least - slack, most: most + slack }));
-  return { least: Math.min(least, ...near), most: Math.max(most, ...near) };
+  const near = clamp(mark, { least: least - slack, most: most + slack });
+  return { least: Math.min(least, near), most: Math.max(most, near) };
 }
 
 export function heightOf(scale: Scale, value: number): number {
@@ -68,9 +68,8 @@ export function heightOf(scale: Scale, value: number): number {
   return tidy(floor - ((clamp(value, scale) - least) / (most - least)) * (floor - HEADROOM));
 }
 
-export function valueAt(scale: Scale, y: number): number {
-  const { least, most, floor } = scale;
-  return clamp(least + ((floor - y) / (floor - HEADROOM)) * (most - least), scale);
+export function valueAt({ least, most, floor }: Scale, y: number): number {
+  return least + ((floor - y) / (floor - HEADROOM)) * (most - least);
 }
 
 /** A bar's outline, rounded at the end away from zero. Many join into one path. */

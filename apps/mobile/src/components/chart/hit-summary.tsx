@@ -97,7 +97,7 @@ export function HitSummary() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', rowGap: 0 },
+  row: { flexWrap: 'wrap' },
   rate: { lineHeight: 44 },
   sides: { width: 140 },
 });

@@ -5,6 +5,7 @@ import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { FONTS } from '../../constants/typography';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useColumn } from '../../hooks/use-column';
+import { useNow } from '../../hooks/use-now';
 import { useTheme } from '../../hooks/use-theme';
 import { Row } from '../ui/row';
 import { Section, SectionNote } from '../ui/section';
@@ -14,14 +15,15 @@ import { GUTTER, heightOf } from './geometry';
 const FLOOR = 70;
 const HEIGHT = FLOOR + 10;
 
-function Steps({ offer: { market, movement, oddsUpdatedAt } }: { offer: Offer }) {
+function Steps({ offer: { market, movement } }: { offer: Offer }) {
   const { colors } = useTheme();
-  const { format, words } = useChartWords();
+  const { t, format, words } = useChartWords();
+  const now = useNow();
   const { width } = useColumn();
   const room = width - GUTTER;
   const lines = movement.map(({ line }) => line);
-  const times = [...movement.map(({ at }) => at), oddsUpdatedAt].map((at) => Date.parse(at));
-  const [from, until] = [Math.min(...times), Math.max(...times)];
+  const times = movement.map(({ at }) => Date.parse(at));
+  const [from, until] = [Math.min(...times), Math.max(now, ...times)];
   const scale = { least: Math.min(...lines), most: Math.max(...lines), floor: FLOOR };
   const ends = [scale.least, scale.most];
   const steps = movement.map(({ at, line }, place) => {
@@ -59,9 +61,9 @@ function Steps({ offer: { market, movement, oddsUpdatedAt } }: { offer: Offer })
         ))}
       </Svg>
       <Row spread style={{ width: room }}>
-        {[from, until].map((moment) => (
-          <Text key={moment} variant="small" color="muted">
-            {format.moment(moment)}
+        {[format.moment(from), t('chart.now')].map((when) => (
+          <Text key={when} variant="small" color="muted">
+            {when}
           </Text>
         ))}
       </Row>

@@ -1,20 +1,20 @@
-import { MARKETS, type Market } from '@overline/core/markets';
 import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
-import { useT } from '../../hooks/use-t';
+import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { UnderlineTabs } from '../ui/underline-tabs';
 
 export function MarketTabs() {
-  const t = useT();
+  const { t, words } = useChartWords();
   const choose = useChoose();
   const [market, telling] = useChartParts(
     ({ sample }) => [sample.market, sample.subject.telling] as const,
   );
-  const name = (key: Market) =>
-    t(`markets.${key}.${MARKETS[key].parts.length > 1 ? 'short' : 'long'}`);
   return (
     <UnderlineTabs
       label={t('chart.stat')}
-      options={[...new Set([...telling, market])].map((value) => ({ value, label: name(value) }))}
+      options={[...new Set([...telling, market])].map((value) => ({
+        value,
+        label: words.name(value),
+      }))}
       value={market}
       onChange={(chosen) => chosen !== market && choose({ market: chosen, line: undefined })}
     />

@@ -40,14 +40,13 @@ const LoggedGame = memo(function LoggedGame({ entry, value, subject, market, sta
   const pairing = words.pairing(entry, subject.teamId);
   const result = words.result(entry);
   const parts = words.parts(market, entry);
-  const figure = words.value(market, value);
   const color = STANDING_COLORS[standing];
   const spoken = [
     day,
     pairing,
     result,
     words.usage(subject.sport, entry),
-    `${figure} ${words.unit(market)}`,
+    words.namedValue(market, value),
     words.standing(standing),
   ];
   return (
@@ -74,7 +73,7 @@ const LoggedGame = memo(function LoggedGame({ entry, value, subject, market, sta
       <Row gap={2} style={styles.value}>
         <Icon name={STANDING_ICONS[standing]} size={11} color={color} />
         <Text variant="value" color={color}>
-          {figure}
+          {words.value(market, value)}
         </Text>
       </Row>
     </Row>

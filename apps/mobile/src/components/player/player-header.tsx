@@ -76,13 +76,13 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
           >
             {name}
           </Text>
-          <Row gap={6} style={styles.standing}>
+          <View style={styles.standing}>
             <Text variant="caption" {...onTeam}>
               {format.dotted(position, team?.label ?? t('player.noTeam'))}
             </Text>
             {team && <StatusBadge status={status} onTeam />}
             {nextGame && <NextGame game={nextGame} teamId={teamId} />}
-          </Row>
+          </View>
         </View>
       </Row>
     </TeamHeader>
@@ -91,5 +91,5 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  standing: { flexWrap: 'wrap', rowGap: 0 },
+  standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

@@ -13,16 +13,24 @@ const isMargin = (market: Market) => market === 'spread' || market === 'moneylin
 const isMarket = (key: string): key is Market => key in MARKETS;
 
 function chartWords(t: Translate, format: Format) {
-  const unit = (market: Market) => t(isMargin(market) ? 'chart.margin' : `markets.${market}.short`);
+  const unit = (market: Market) => t(`markets.${market}.short`);
+  const name = (market: Market) =>
+    MARKETS[market].parts.length > 1 ? unit(market) : t(`markets.${market}.long`);
+  const value = (market: Market, figure: number) =>
+    isMargin(market) ? format.odds(figure) : format.line(figure);
   return {
-    /** "PTS", "Margin". */
+    /** "PTS". */
     unit,
+    /** "Points", or a combo's "PTS+REB". */
+    name,
+    /** A game's figure: "27", or a margin's "+7". */
+    value,
+    /** "Points: 27", "Margin: +7". */
+    namedValue: (market: Market, figure: number) =>
+      `${isMargin(market) ? t('chart.margin') : name(market)}: ${value(market, figure)}`,
     /** "24.5", or a spread's "+3.5". */
     line: (market: Market, line: number) =>
       market === 'spread' ? format.spread(line) : format.line(line),
-    /** A game's figure: "27", or a margin's "+7". */
-    value: (market: Market, value: number) =>
-      isMargin(market) ? format.odds(value) : format.line(value),
     /** "@ NYK", or "LAL @ NYK" for a game that he played for another team. */
     pairing: (entry: LogEntry, presentTeamId: string | null) =>
       `${entry.teamId === presentTeamId ? '' : `${teamById(entry.teamId).abbr} `}${format.opponent(entry)}`,
