@@ -1,5 +1,6 @@
 import { getPicks } from '@overline/core/api/picks';
 import { getPlayer, searchPlayers } from '@overline/core/api/players';
+import { shortName } from '@overline/core/names';
 import type { Locator, Page } from '@playwright/test';
 import type { Api } from './support/api.ts';
 import { expect, expectAccessible, privateTest, test } from './support/test.ts';
@@ -207,6 +208,36 @@ test('filters combine with no request, and a link reopens the same chart', async
   await button('Clear all').click();
   await expect(bars).toHaveCount(games.length);
   await expect(page).not.toHaveURL(/venue|opponent|with|min=/);
+});
+
+test('the rows under the chart lead back into it', async ({ page, open, api }) => {
+  const { players } = await api.call(searchPlayers, { query: { sport: 'nba' } });
+  const answers = await Promise.all(
+    players.map(({ id }) => api.call(getPlayer, { params: { id } })),
+  );
+  const [{ player, games, matchup, mate, overs }] = answers.flatMap((answer) => {
+    const mate = answer.teammates.find((one) => one.out && one.with.length && one.without.length);
+    const overs = answer.offers[0]?.lines.filter(({ side }) => side === 'over') ?? [];
+    return mate && overs.length > 7 ? { ...answer, mate, overs } : [];
+  });
+  await open(`/player/${player.id}`);
+  const { button, radio, bars, rate } = chartOn(page);
+
+  await radio(/vs \w+$/).click();
+  await expect(bars).toHaveCount(
+    games.filter(({ opponentId }) => opponentId === matchup!.teamId).length,
+  );
+  await button(`Show all ${overs.length} lines`).click();
+  await expect(
+    page.getByRole('radiogroup', { name: 'Lines on offer' }).getByRole('radio'),
+  ).toHaveCount(overs.length);
+
+  const absence = page.getByRole('button', { name: `Without ${shortName(mate.name)}` });
+  const record = /\d+\/\d+/.exec(await absence.innerText())![0];
+  await absence.click();
+  await expect(bars).toHaveCount(mate.without.length);
+  await expect(rate).toContainText(record);
+  await expect(bars.first()).toBeInViewport();
 });
 
 test('a team’s chart has its card’s figures, and takes a negative spread', async ({

@@ -55,10 +55,10 @@ const Value = memo(function Value({ text, x, y, size, turned, inside, pushY }: V
 
 /** In the foot of the bar, or over a bar too short to hold it, and never across the line. */
 function seat(height: number, { base, top, lineY }: Record<'base' | 'top' | 'lineY', number>) {
-  const clear = (y: number) => (lineY < y + 2 && lineY > y - height - 2 ? lineY - CLEARANCE : y);
+  const clear = (y: number) => (lineY < y + 1 && lineY > y - height - 1 ? lineY - CLEARANCE : y);
   const foot = clear(base - INSET);
   const inside = foot - height >= top + CLEARANCE;
-  return { inside, y: inside ? foot : clear(top - INSET - 1) };
+  return { inside, y: inside ? foot : clear(Math.min(top, base - CLEARANCE) - CLEARANCE) };
 }
 
 interface Props {

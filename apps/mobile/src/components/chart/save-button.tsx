@@ -13,7 +13,7 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 
-export type Saving = ReturnType<typeof useSavePick>;
+type Saving = ReturnType<typeof useSavePick>;
 
 const NothingToSave = memo(function NothingToSave({ game }: { game: GameRef | null }) {
   const { t, format } = useChartWords();

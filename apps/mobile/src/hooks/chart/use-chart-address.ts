@@ -1,6 +1,6 @@
 import { daySchema, idSchema, marketSchema, sideSchema } from '@overline/core/api/common';
 import { CHART_WINDOWS, type ChartChoice } from '@overline/core/chart/model';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useParams } from '../use-params';
@@ -36,10 +36,12 @@ interface OwnRoute {
 export function useChartAddress(): [Choice, Choose] {
   const address = useParams(PARAMS);
   const route = useNavigation<OwnRoute>();
+  const focused = useIsFocused();
   const [unwritten, setUnwritten] = useState<Choice>();
 
   useEffect(() => {
-    if (!unwritten) return undefined;
+    // A browser's Back would undo whatever was written from under another screen.
+    if (!unwritten || !focused) return undefined;
     const timer = setTimeout(() => {
       const changes = Object.entries<string | number | undefined>({ ...unwritten });
       route.setParams(
@@ -48,7 +50,7 @@ export function useChartAddress(): [Choice, Choose] {
       setUnwritten((newest) => (newest === unwritten ? undefined : newest));
     }, WRITE_DELAY);
     return () => clearTimeout(timer);
-  }, [route, unwritten]);
+  }, [route, focused, unwritten]);
 
   const choose = useCallback<Choose>(
     (changes) => setUnwritten((held) => ({ ...held, ...changes })),
