@@ -67,8 +67,9 @@ describe('a file as people save it', () => {
     );
   });
 
-  it('reads a long file with no last line end', async () => {
-    expect(await read(LONG.trimEnd())).toEqual(await read(LONG));
+  it.each(['-3,210.5', ','])('reads a long file that ends in %j with no line end', async (end) => {
+    const contents = `${LONG}nba,2026-12-19,NYK,BOS,${end}`;
+    expect(await read(contents)).toEqual(await read(`${contents}\n`));
   });
 
   it.each([

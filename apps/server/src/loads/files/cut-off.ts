@@ -34,8 +34,9 @@ export class CutOffWatch {
       throw fault(`the last row has ${cells.length} of ${this.width} cells`, 'add the empty ones');
     }
     const end = this.endOf(cells);
-    const isStub = HALF_A_NUMBER.test(end) || (rows >= HABIT && end.length < shortestEnd);
-    if (!hasLineEnd && isStub) {
+    // A cut empties one cell at most. Two empty cells are more likely scores yet to come.
+    const isShortest = rows >= HABIT && end.length < shortestEnd && cells.slice(-2).some(Boolean);
+    if (!hasLineEnd && (isShortest || HALF_A_NUMBER.test(end))) {
       throw fault(`the last cell stops at ${JSON.stringify(end)}`, 'end it with a line break');
     }
   }
