@@ -19,7 +19,7 @@ export interface Chart extends ChartModel {
   choose: Choose;
 }
 
-/** For parts that have no use for the line, and so rest while it moves. */
+/** For parts that have no use for the line. */
 export type SampleProps = Pick<Chart, 'sample' | 'choose'>;
 
 const SETTLE_DELAY = 90;
