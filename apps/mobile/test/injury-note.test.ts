@@ -4,7 +4,8 @@ test.each([
   ['Knee', 'Rodilla'],
   ['Illness', 'Enfermedad'],
   ['Rest', 'Descanso'],
-  ['Knee, ankle', 'Rodilla; tobillo'],
+  ['Right foot/ankle; sprain', 'Esguince en el pie derecho y el tobillo'],
+  ['Knee, ankle, groin', 'Rodilla, tobillo e ingle'],
   ['Bruised ribs', 'Contusión en las costillas'],
   ['Left thigh; cramps', 'Calambres en el muslo izquierdo'],
   ['Right shin; laceration', 'Corte en la espinilla derecha'],
@@ -13,7 +14,7 @@ test.each([
   ['Left elbow; ligament sprain', 'Esguince en los ligamentos del codo izquierdo'],
   [
     'Left arm; pain; right hand swelling',
-    'Dolor en el brazo izquierdo; inflamación en la mano derecha',
+    'Dolor en el brazo izquierdo e inflamación en la mano derecha',
   ],
   ['Left knee; chondromalacia', 'Rodilla izquierda, chondromalacia'],
   ['Expected back after the bye (week 9)', 'Expected back after the bye (week 9)'],

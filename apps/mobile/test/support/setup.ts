@@ -29,6 +29,9 @@ axios.defaults.adapter = adapter;
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+// FlashList sets state a frame after its first layout.
+const nextFrame = requestAnimationFrame;
+globalThis.requestAnimationFrame = (draw) => nextFrame((time) => act(() => void draw(time)));
 
 afterEach(async () => {
   cleanup();

@@ -17,7 +17,7 @@ const TERMS = new Map(
 
 const LONGEST_FIRST = [...TERMS.keys()].sort((a, b) => b.length - a.length);
 const PHRASE = new RegExp(`(?:${LONGEST_FIRST.join('|')})(?!\\S)|\\S+`, 'gi');
-const BREAK = /[;()]|, | - | & |\/(?!\d)/;
+const BREAK = /injury\/illness|[;()]|, | - | & |\/(?!\d)/i;
 
 /** A piece with several unknown words is a sentence, which word-for-word Spanish would garble. */
 function termsIn(piece: string): Term[] {
@@ -33,12 +33,13 @@ const textsOf = (terms: readonly Term[], ...kinds: string[]) => [
 ];
 const has = (terms: readonly Term[], kind: string) => textsOf(terms, kind).length > 0;
 
-/** "Left knee; ACL tear" is one complaint, and "Knee, ankle" is two. */
+const onlyPlaced = (terms: readonly Term[]) => has(terms, 'part') && !has(terms, 'ailment');
+
+/** "Left knee; ACL tear" is one complaint, and "Knee sprain, ankle" is two. */
 function continues(complaint: readonly Term[], piece: readonly Term[]): boolean {
   if (!has(piece, 'part')) return true;
-  const onlyPlaced = has(complaint, 'part') && !has(complaint, 'ailment');
   const oneSide = textsOf([...complaint, ...piece], 'side').length < 2;
-  return onlyPlaced && has(piece, 'ailment') && oneSide;
+  return onlyPlaced(complaint) && has(piece, 'ailment') && oneSide;
 }
 
 /** A side agrees with the last noun: "el flexor de la cadera derecha". */
@@ -61,7 +62,17 @@ function inWords(complaint: readonly Term[]): string {
   const [ailment, ...others] = textsOf(complaint, 'ailment');
   const rest = [...others, ...textsOf(complaint, 'reason', 'unknown')];
   if (!place) return textsOf(complaint, 'ailment', 'reason', 'unknown', 'side').join(', ');
-  return [ailment ? `${ailment} en ${place}` : place.replace(/^\S+ /, ''), ...rest].join(', ');
+  const places = [place, ...textsOf(complaint, 'otherPart')];
+  const nouns = places.map((withArticle) => withArticle.replace(/^\S+ /, ''));
+  return [ailment ? `${ailment} en ${listed(places)}` : listed(nouns), ...rest].join(', ');
+}
+
+/** "Y" becomes "e" before the sound of an i. An item with its own commas needs a stronger stop. */
+function listed(items: readonly string[]): string {
+  if (items.some((item) => item.includes(','))) return items.join('; ');
+  return items
+    .join(', ')
+    .replace(/, ([^,]*)$/, (_, last: string) => ` ${/^h?i/.test(last) ? 'e' : 'y'} ${last}`);
 }
 
 /** "Left ankle; sprain" gives "Esguince en el tobillo izquierdo". Unknown words stay as written. */
@@ -71,9 +82,12 @@ export function spanishInjuryNote(note: string): string {
   const complaints: Term[][] = [];
   for (const piece of pieces.filter((terms) => terms.length)) {
     const last = complaints.at(-1);
-    if (last && continues(last, piece)) last.push(...piece);
+    // "Foot/ankle; sprain" is one ailment in two places.
+    if (last && onlyPlaced(last) && onlyPlaced(piece) && piece.length === 1)
+      last.push(...piece.map(({ text }) => ({ kind: 'otherPart', text })));
+    else if (last && continues(last, piece)) last.push(...piece);
     else complaints.push(piece);
   }
-  const text = complaints.map(inWords).join('; ');
+  const text = listed(complaints.map(inWords));
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -119,6 +119,7 @@ export const REASONS = {
   "coach's decision": 'decisión del entrenador',
   concussion: 'conmoción cerebral',
   'concussion protocol': 'protocolo de conmoción',
+  congestion: 'congestión',
   'face mask|mask': 'máscara protectora',
   'flu|flu-like': 'gripe',
   'illness|viral illness|sick': 'enfermedad',
