@@ -113,7 +113,7 @@ test('acceptance 11: switched to Spanish, labels and trend texts are in Spanish'
   await page.getByRole('button', { name: 'Atrás' }).click();
   await page.getByRole('tab', { name: 'Análisis' }).click();
   await page.getByRole('tab', { name: 'Defensa' }).click();
-  await expectSpanish('Permitido a mariscales de campo');
+  await expectSpanish('Defensa ante mariscales de campo');
   await page.getByRole('tab', { name: 'Lesiones' }).click();
   await expect(page.getByText(/^Reporte: /).first()).toBeVisible();
   await expectSpanish();

@@ -100,6 +100,6 @@ test('Trends leads out of a finished season, and shows a trend that has no line'
   await renderApp('/trends', { responses: { 'GET /trends': answer } });
 
   await expectTexts('The season is over');
-  fireEvent.press(screen.getByText('See basketball trends'));
+  fireEvent.press(screen.getByText('Switch to basketball'));
   await expectTexts('Boston has won 6 of 8', '6–2', '75%', 'Line unavailable');
 });

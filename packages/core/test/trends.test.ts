@@ -68,7 +68,7 @@ test('a trend reads as a sentence in both languages', () => {
     trendText({ ...trend, type: 'total', side: 'over', teamId: 'nba-lal', situation: 'road' }),
   ).toEqual({
     en: 'The over has hit in 8 of the Lakers’ last 10 road games',
-    es: 'Las altas se han dado en 8 de los últimos 10 partidos de los Lakers como visitante',
+    es: 'Se ha superado el total en 8 de los últimos 10 partidos de los Lakers como visitante',
   });
 });
 

@@ -1,5 +1,6 @@
 import { PLANS } from '@overline/core/accounts/plans';
 import { sportSchema } from '@overline/core/api/common';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { LegalLinks, SmallLink } from '../components/account/legal-links';
 import { Benefits } from '../components/paywall/benefits';
@@ -50,7 +51,9 @@ export default function PaywallScreen() {
       {(reason === 'saved_limit' || reason === 'favorites_limit') && (
         <PlaceHolders items={holders} />
       )}
-      <Benefits sports={PLANS[selected.plan].sports} />
+      <View style={styles.benefits}>
+        <Benefits sports={PLANS[selected.plan].sports} />
+      </View>
       <PlanPicker
         offers={paywall.offers}
         selected={selected.plan}
@@ -69,3 +72,6 @@ export default function PaywallScreen() {
     </ScrollScreen>
   );
 }
+
+// A set width keeps the list under the title, and still while its words follow the plan.
+const styles = StyleSheet.create({ benefits: { alignSelf: 'center', width: 296 } });

@@ -67,8 +67,8 @@ function spanish({ type, side, situation, wins, losses }: Facts, team: Team, riv
   };
   const last = `últimos ${wins + losses} partidos`;
   if (type === 'total') {
-    const total = side === 'over' ? 'Las altas' : 'Las bajas';
-    return `${total} se han dado en ${wins} de los ${last} de ${named(team)}${when[situation]}`;
+    const total = side === 'over' ? 'Se ha superado' : 'No se ha alcanzado';
+    return `${total} el total en ${wins} de los ${last} de ${named(team)}${when[situation]}`;
   }
   const subject = isPlural(team) ? `Los ${team.nickname} han` : `${named(team)} ha`;
   const verb = type === 'win' ? 'ganado' : 'cubierto la línea en';

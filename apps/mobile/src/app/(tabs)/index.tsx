@@ -12,6 +12,7 @@ import { useOpeningSport } from '../../hooks/picks/use-opening-sport';
 import { usePicks } from '../../hooks/picks/use-picks';
 import { useFavorites } from '../../hooks/saved/use-favorites';
 import { useUnlockedSports } from '../../hooks/use-access';
+import { useOffSeason } from '../../hooks/use-off-season';
 import { useT } from '../../hooks/use-t';
 import { useSport } from '../../store/preferences';
 
@@ -24,6 +25,7 @@ export default function PicksScreen() {
   const actions = useCardActions();
   useOpeningSport();
   const list = query.data;
+  const offSeason = useOffSeason(sport, list?.seasonOver);
   const listed = !!list?.picks.length;
 
   return (
@@ -37,12 +39,12 @@ export default function PicksScreen() {
       above={
         <>
           <FavoritesRail favorites={favorites} />
-          {listed && !list.open && <PlayedNotice sport={sport} list={list} />}
+          {listed && !list.open && <PlayedNotice list={list} offSeason={offSeason} />}
           <ListHeading list={list} />
-          {list && <Shortcuts record={list.monthRecord} filters={filters} premium={premium} />}
           {listed && (
             <FilterBar sport={sport} picks={list.picks} filters={filters} onChange={setFilters} />
           )}
+          {list && <Shortcuts record={list.monthRecord} filters={filters} premium={premium} />}
         </>
       }
       empty={
@@ -54,7 +56,7 @@ export default function PicksScreen() {
             onClear={() => setFilters({})}
           />
         ) : (
-          list && <NoPicks sport={sport} list={list} />
+          list && <NoPicks list={list} offSeason={offSeason} />
         )
       }
       below={list && !!shown?.length && <ListFoot sport={sport} list={list} filters={filters} />}

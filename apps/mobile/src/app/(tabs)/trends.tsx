@@ -7,11 +7,13 @@ import { ListScreen } from '../../components/ui/list-screen';
 import { Segmented } from '../../components/ui/segmented';
 import { Repeat } from '../../components/ui/skeleton';
 import { TREND_FILTERS, useTrends } from '../../hooks/trends/use-trends';
+import { useOffSeason } from '../../hooks/use-off-season';
 import { useT } from '../../hooks/use-t';
 
 export default function TrendsScreen() {
   const t = useT();
   const { query, sport, trends, filter, setFilter } = useTrends();
+  const offSeason = useOffSeason(sport, query.data?.seasonOver);
   const [openId, setOpenId] = useState<string>();
   const opened = trends?.find(({ id }) => id === openId);
   // The free trends hold the best of each type, so a type without one has none locked either.
@@ -40,8 +42,7 @@ export default function TrendsScreen() {
         }
         empty={
           <NoTrends
-            sport={sport}
-            seasonOver={query.data?.seasonOver ?? false}
+            offSeason={query.data?.seasonOver ? offSeason : undefined}
             onShowAll={query.data?.trends.length ? () => setFilter('all') : undefined}
           />
         }

@@ -7,7 +7,7 @@ import { GameDetails, GameSkeleton, type GameAnswer } from '../../components/gam
 import { GameHeader } from '../../components/games/game-header';
 import { QueryView } from '../../components/ui/query-view';
 import { ScrollScreen } from '../../components/ui/scroll-screen';
-import { TeamHeader } from '../../components/ui/team-header';
+import { WaitingHeader } from '../../components/ui/waiting-header';
 import { SPACE } from '../../constants/layout';
 import { useTeamChart } from '../../hooks/chart/use-team-chart';
 import { useGame } from '../../hooks/games/use-game';
@@ -29,7 +29,7 @@ export default function GameScreen() {
   return (
     <ScrollScreen
       title={game && format.matchup(game)}
-      header={game ? <GameHeader game={game} /> : <TeamHeader />}
+      header={game ? <GameHeader game={game} /> : <WaitingHeader loading={query.isLoading} />}
       refreshable
     >
       <View style={styles.sections}>

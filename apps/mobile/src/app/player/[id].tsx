@@ -6,7 +6,7 @@ import { PlayerPage } from '../../components/player/player-page';
 import { PlayerSkeleton } from '../../components/player/player-skeleton';
 import { QueryFallback } from '../../components/ui/query-view';
 import { ScrollScreen } from '../../components/ui/scroll-screen';
-import { TeamHeader } from '../../components/ui/team-header';
+import { WaitingHeader } from '../../components/ui/waiting-header';
 import { ChartProvider } from '../../hooks/chart/use-chart';
 import { usePlayer } from '../../hooks/player/use-player';
 import { useFavorite } from '../../hooks/saved/use-favorite';
@@ -19,7 +19,7 @@ const Player = memo(function Player({ id }: { id: string }) {
   const saving = useSavePick();
   if (!query.data || !subject) {
     return (
-      <ScrollScreen title={undefined} header={<TeamHeader />}>
+      <ScrollScreen title={undefined} header={<WaitingHeader loading={query.isLoading} />}>
         <QueryFallback query={query} skeleton={<PlayerSkeleton />} />
       </ScrollScreen>
     );

@@ -1,17 +1,16 @@
 import { POSITIONS } from '@overline/core/sports';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Defense } from '../../hooks/defense/use-defense';
 import { useT } from '../../hooks/use-t';
 import { Chip } from '../ui/chip';
 import { OptionSheet } from '../ui/option-sheet';
-import { Row } from '../ui/row';
 
 export function DefenseControls({ defense }: { defense: Defense }) {
   const t = useT();
   const [choosing, setChoosing] = useState(false);
   return (
-    <Row gap={6} style={styles.chips}>
+    <View style={styles.chips}>
       {POSITIONS[defense.sport].map((position) => (
         <Chip
           key={position}
@@ -34,9 +33,11 @@ export function DefenseControls({ defense }: { defense: Defense }) {
           onClose={() => setChoosing(false)}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
 // The chips wrap, since the stat's name says what every figure below means.
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -26,12 +26,12 @@ export function DefenseHeading({ defense, averages }: Props) {
         note={useAveragesNote(defense.sport, averages)}
       />
       <Row>
-        <Row gap={0} style={styles.words}>
+        <View style={styles.words}>
           <Text variant="caption">{t('defense.direction')}</Text>
           <Text variant="caption" color="muted">
             {t('defense.leagueAverage', { average })}
           </Text>
-        </Row>
+        </View>
         <IconButton
           icon="swap-vertical"
           size={20}
@@ -46,6 +46,6 @@ export function DefenseHeading({ defense, averages }: Props) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, flexWrap: 'wrap', columnGap: SPACE.md },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   order: { alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import type { DefenseRow } from '@overline/core/api/research';
 import { teamById } from '@overline/core/teams/teams';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FONT_SCALE } from '../../constants/typography';
 import type { Defense } from '../../hooks/defense/use-defense';
 import { useColumn } from '../../hooks/use-column';
@@ -27,14 +27,18 @@ function Allowed({ allowed, league }: { allowed: number; league: Defense['league
   const t = useT();
   const format = useFormat();
   const { width, narrow } = useColumn();
+  // Large text needs the bar's room for the team's words.
+  const spare = width - TAKEN_WIDTH * useWindowDimensions().fontScale;
   const gap = format.average(allowed - league.average);
   const difference = Number(gap) > 0 ? `+${gap}` : gap;
   return (
     <>
-      <Meter
-        share={league.most && allowed / league.most}
-        style={{ width: Math.max(SHORTEST_BAR, (width - TAKEN_WIDTH) * 0.7) }}
-      />
+      {spare > 0 && (
+        <Meter
+          share={league.most && allowed / league.most}
+          style={{ width: Math.max(SHORTEST_BAR, spare * 0.7) }}
+        />
+      )}
       <View style={[styles.figure, narrow && styles.alone]}>
         <Text variant="value" maxFontSizeMultiplier={FONT_SCALE.fitted}>
           {format.average(allowed)}

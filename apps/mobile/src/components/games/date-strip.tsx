@@ -7,7 +7,7 @@ import { useColumn } from '../../hooks/use-column';
 import { useToday } from '../../hooks/use-now';
 import { useT } from '../../hooks/use-t';
 import { DayCell, type DayChoice } from './day-cell';
-import { seasonDays } from './days';
+import { seasonDays, weekEachWay } from './days';
 
 const GAP = 5;
 
@@ -61,7 +61,7 @@ export function DateStrip({ sport, ...choice }: DayChoice & { sport: Sport }) {
   const { day, gameDays } = choice;
   const today = useToday();
   const days = useMemo(
-    () => seasonDays(sport, day, [...gameDays, today]),
+    () => seasonDays(sport, day, gameDays.length ? [...gameDays, today] : weekEachWay(today)),
     [sport, day, gameDays, today],
   );
   // Another first day moves every tile, so the list starts afresh instead of sliding there.

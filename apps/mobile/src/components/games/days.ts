@@ -16,6 +16,8 @@ export function seasonDays(sport: Sport, day: string, others: readonly string[])
   return daysFrom(first, daysBetween(first, known.at(-1) ?? day) + 1);
 }
 
+export const weekEachWay = (day: string) => [addDays(day, -WEEK), addDays(day, WEEK)];
+
 /** The first day of the month that lies so many months after this day's. */
 export function monthStart(day: string, monthsAhead = 0): string {
   return dayjs(day).add(monthsAhead, 'month').format('YYYY-MM-01');

@@ -70,7 +70,7 @@ export function GameCard({ game, dated }: { game: Matchup; dated?: boolean }) {
           <ScoreOrRecord {...home} />
         </Row>
         {[lines, venue].filter(Boolean).map((caption) => (
-          <Text key={caption} variant="caption" color="muted" align="center">
+          <Text key={caption} variant="caption" color="muted" {...fitted}>
             {caption}
           </Text>
         ))}

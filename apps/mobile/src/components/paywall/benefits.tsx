@@ -51,6 +51,6 @@ export function Benefits({ sports }: { sports: readonly Sport[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 6, paddingHorizontal: SPACE.md },
+  list: { gap: 6 },
   line: { flex: 1 },
 });

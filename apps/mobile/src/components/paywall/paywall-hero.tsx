@@ -1,6 +1,6 @@
 import { FREE } from '@overline/core/accounts/gating';
 import type { Sport } from '@overline/core/sports';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
 import { useT } from '../../hooks/use-t';
@@ -15,6 +15,9 @@ const LIMITS = {
   favorites_limit: FREE.favorites,
 };
 
+/** In a lower window the mark would push the plans out of sight. */
+const ROOM_FOR_MARK = 740;
+
 interface Props {
   reason: PaywallReason | undefined;
   /** The sport that was asked for, where the account's plan is for the other. */
@@ -24,10 +27,11 @@ interface Props {
 /** The name of Premium, over why the Paywall opened. */
 export function PaywallHero({ reason, uncovered }: Props) {
   const t = useT();
+  const tall = useWindowDimensions().height >= ROOM_FOR_MARK;
   const sport = uncovered && t(`sports.${uncovered}.long`).toLowerCase();
   return (
     <View style={styles.hero}>
-      <Mark size={44} />
+      {tall && <Mark size={44} />}
       <Text
         variant="brand"
         role="heading"

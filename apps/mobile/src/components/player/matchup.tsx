@@ -7,6 +7,7 @@ import { mean } from '@overline/core/numbers';
 import { hitRate } from '@overline/core/samples/hit-rate';
 import { isPosition, type Position } from '@overline/core/sports';
 import { teamById } from '@overline/core/teams/teams';
+import { FONT_SCALE } from '../../constants/typography';
 import { useSettledChart, type Chart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import type { PlayerData } from '../../hooks/player/use-player';
@@ -38,7 +39,7 @@ function DefenseRow({
   const { teamId, lastSeason } = defense;
   const allowed = defense.allowed.find((row) => row.market === market);
   const disc = <Disc teamId={teamId} size={DISC} />;
-  const team = teamById(teamId).nickname;
+  const team = teamById(teamId).abbr;
   if (!allowed || market === 'moneyline')
     return (
       <ListRow
@@ -63,7 +64,11 @@ function DefenseRow({
         players: t(`positions.${position}.plural`),
       })}
       right={
-        <Text variant="value" color={place <= of / 3 ? extreme : 'text'}>
+        <Text
+          variant="value"
+          color={place <= of / 3 ? extreme : 'text'}
+          maxFontSizeMultiplier={FONT_SCALE.fitted}
+        >
           {place === 1 ? t(`player.${end}.top`) : t(`player.${end}.ranked`, { place: ordinal })}
         </Text>
       }

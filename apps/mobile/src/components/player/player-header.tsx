@@ -34,16 +34,14 @@ interface Props {
 
 const onTeam = { color: 'onTeam', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
-function NextGame({ game, teamId }: { game: GameRef; teamId: string | null }) {
+function useNextGame(game: GameRef | null, teamId: string | null) {
   const t = useT();
   const format = useFormat();
-  const state = shownState(game.state, Date.parse(game.startAt), useNow());
+  const now = useNow();
+  if (!game) return null;
+  const state = shownState(game.state, Date.parse(game.startAt), now);
   const when = state === 'scheduled' ? format.gameTime(game) : t(`gameStates.${state}`);
-  return (
-    <Text variant="caption" {...onTeam}>
-      {format.dotted(format.matchup(game, teamId), when)}
-    </Text>
-  );
+  return format.dotted(format.matchup(game, teamId), when);
 }
 
 export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: Props) {
@@ -52,6 +50,7 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
   const { width, narrow } = useColumn();
   const { name, teamId, position, status } = player;
   const team = teamId ? teamById(teamId) : undefined;
+  const game = useNextGame(nextGame, teamId);
   const disc = narrow ? 42 : 50;
   const star = (
     <IconButton
@@ -78,10 +77,13 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
           </Text>
           <View style={styles.standing}>
             <Text variant="caption" {...onTeam}>
-              {format.dotted(position, team?.label ?? t('player.noTeam'))}
+              {format.dotted(
+                position,
+                team?.[narrow ? 'abbr' : 'label'] ?? t('player.noTeam'),
+                game,
+              )}
             </Text>
             {team && <StatusBadge status={status} onTeam />}
-            {nextGame && <NextGame game={nextGame} teamId={teamId} />}
           </View>
         </View>
       </Row>

@@ -27,11 +27,13 @@ export function ShelfScreen<Kind extends KeptKind, Row>({
       query={shelf.query}
       resetKey={shelf.sport}
       above={
-        <>
-          {above}
-          <FreePlaces {...shelf} />
-          <OtherSport {...shelf} />
-        </>
+        (above || !!shelf.placesTaken || shelf.elsewhere > 0) && (
+          <>
+            {above}
+            <FreePlaces {...shelf} />
+            <OtherSport {...shelf} />
+          </>
+        )
       }
       below={
         shelf.items.length > 0 && (

@@ -43,7 +43,7 @@ function TabButton({ role, onPress, onLongPress, children, ...props }: BottomTab
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const { bottom } = useSafeAreaInsets();
-  const { gutter } = useColumn();
+  const { gutter, narrow } = useColumn();
   return {
     headerShown: false,
     tabBarLabelPosition: 'below-icon',
@@ -52,7 +52,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarButton: (props) => <TabButton {...props} />,
     tabBarLabel: ({ focused, children }) => (
       <Text
-        variant="caption"
+        variant={narrow ? 'small' : 'caption'}
         color={focused ? 'text' : 'muted'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}

@@ -1,29 +1,23 @@
-import { otherSport, type Sport } from '@overline/core/sports';
 import { router } from 'expo-router';
+import type { OffSeason } from '../../hooks/use-off-season';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
-import { setSport } from '../../store/preferences';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 
 interface Props {
-  sport: Sport;
-  seasonOver: boolean;
+  /** Given while the sport has no game in sight. */
+  offSeason?: OffSeason;
   /** Given where a filter hides the trends that there are. */
   onShowAll?: () => void;
 }
 
-export function NoTrends({ sport, seasonOver, onShowAll }: Props) {
+export function NoTrends({ offSeason, onShowAll }: Props) {
   const t = useT();
-  const other = otherSport(sport);
-  if (seasonOver)
+  if (offSeason)
     return (
-      <EmptyState
-        icon="moon-outline"
-        title={t('trends.seasonOverTitle')}
-        text={t('trends.seasonOver')}
-      >
-        <Button label={t(`trends.switchTo.${other}`)} onPress={() => setSport(other)} />
+      <EmptyState icon={offSeason.icon} title={offSeason.title} text={t('trends.seasonOver')}>
+        <Button {...offSeason.action} />
       </EmptyState>
     );
   return (
@@ -31,7 +25,7 @@ export function NoTrends({ sport, seasonOver, onShowAll }: Props) {
       {onShowAll ? (
         <Button label={t('trends.showAll')} onPress={onShowAll} />
       ) : (
-        <Button label={t('trends.seeGames')} onPress={() => router.navigate(hrefs.games())} />
+        <Button label={t('common.seeGames')} onPress={() => router.navigate(hrefs.games())} />
       )}
     </EmptyState>
   );

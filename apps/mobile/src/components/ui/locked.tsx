@@ -42,7 +42,7 @@ export function Locked({ text, unlockLabel, onUnlock, children }: Props) {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.offer}>
-        <Icon name="lock-closed" size={26} />
+        <Icon name="lock-closed" size={24} />
         <Text variant="title" align="center">
           {text}
         </Text>
@@ -62,10 +62,10 @@ const useStyles = makeStyles((colors) => ({
   },
   offer: {
     position: 'absolute',
-    top: SPACE.xxl,
+    top: SPACE.lg,
     left: SPACE.md,
     right: SPACE.md,
     alignItems: 'center',
-    gap: SPACE.sm,
+    gap: 6,
   },
 }));

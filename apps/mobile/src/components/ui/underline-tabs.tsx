@@ -30,6 +30,8 @@ export function UnderlineTabs<Value extends string>({
   const slide = useTransitionStyle('left', 'width');
   const animated = !useReducedMotion();
   const { narrow } = useColumn();
+  // In a header both tabs must stay whole between its buttons.
+  const headerScale = narrow ? 1 : 1.15;
   const scroller = useRef<ScrollView>(null);
   const [viewport, setViewport] = useState(0);
   const [widths, setWidths] = useState<Partial<Record<Value, number>>>({});
@@ -74,7 +76,7 @@ export function UnderlineTabs<Value extends string>({
               variant="tab"
               align="center"
               color={option.value === value ? 'text' : 'muted'}
-              maxFontSizeMultiplier={FONT_SCALE.fitted}
+              maxFontSizeMultiplier={variant === 'page' ? FONT_SCALE.fitted : headerScale}
               style={variant === 'page' ? styles.pageLabel : narrow && styles.narrowLabel}
             >
               {option.label}

@@ -23,6 +23,7 @@ export const common = {
     breakEven: 'Break-even',
     games: { one: '%{count} game', other: '%{count} games' },
     noGames: 'No games',
+    seeGames: 'See the games',
     lineUnavailable: 'Line unavailable',
     notAvailable: 'Not available',
     timeTbd: 'Time TBD',
@@ -40,6 +41,11 @@ export const common = {
     month: 'MMMM YYYY',
   },
   tabs: { picks: 'Picks', trends: 'Trends', games: 'Games', research: 'Research', saved: 'Saved' },
+  offSeason: {
+    title: 'The season is over',
+    unscheduled: 'No games on the schedule yet',
+    switchTo: { nfl: 'Switch to football', nba: 'Switch to basketball' },
+  },
   trouble: {
     offlineTitle: 'You’re offline',
     offline: 'This will load as soon as you’re connected again.',

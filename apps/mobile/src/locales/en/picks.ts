@@ -2,8 +2,6 @@ export const picks = {
   today: 'Today’s picks',
   latest: 'Latest picks',
   monthRecord: 'Our picks, last 30 days',
-  noRecord: 'No results in 30 days',
-  everyLine: 'Every main line',
   footnote:
     'Ranked by hit rate in the last 10 games, then by odds. A hit rate is history, not a forecast.',
   card: {
@@ -72,11 +70,6 @@ export const picks = {
     comeBackThatDay: 'Check back that morning.',
     comeBackAt: 'Check back after %{when}.',
     comeBack: 'Check back closer to the start.',
-    seeGames: 'See the games',
   },
-  seasonOver: {
-    title: 'The season is over',
-    text: 'Picks return in the week before the next game.',
-    switchTo: { nfl: 'See football picks', nba: 'See basketball picks' },
-  },
+  seasonOver: 'Picks appear in the week before the next game.',
 } as const;

@@ -15,13 +15,13 @@ export const plans = {
   andMore: '%{names} and %{more} more',
   benefits: {
     both: {
-      picks: 'Every recommended pick and prop, every day',
+      picks: 'Every recommended pick and every prop',
       trends: 'Every historical trend',
       saves: 'Unlimited saved picks and favorites',
       sports: 'Football and basketball',
     },
     single: {
-      picks: 'Every %{sport} pick and prop, every day',
+      picks: 'Every %{sport} pick and prop',
       trends: 'Every %{sport} trend',
       saves: 'Unlimited %{sport} saves and favorites',
       leftOut: 'Free limits still apply in %{sport}',

@@ -3,7 +3,7 @@ export const player = {
   noTeam: 'No team',
   matchup: 'Matchup',
   defense: '%{team} defense',
-  allows: '%{team} allow %{amount}',
+  allows: '%{team} allows %{amount}',
   thisSeason: 'Per game to all %{players}',
   lastSeason: 'Per game to all %{players}, last season',
   ordinals: { second: '%{place}nd', third: '%{place}rd', other: '%{place}th' },

@@ -15,7 +15,7 @@ export const saved = {
     },
     over: '%{used} picks saved; the free plan holds %{limit}',
     elsewhere: { one: '%{count} pick in %{sport}', other: '%{count} picks in %{sport}' },
-    hint: 'Swipe a pick left to delete it. Odds are those you saved it at.',
+    hint: 'Swipe a pick left to delete it. Each shows its odds from when you saved it.',
   },
   favorites: {
     title: 'Favorites',
@@ -24,9 +24,9 @@ export const saved = {
     swipe: 'Remove',
     emptyTitle: 'No favorites yet',
     emptyInSport: 'No %{sport} favorites',
-    empty: 'Tap the star on a player’s page to keep his next game and last line at hand.',
+    empty: 'Tap the star on a player’s page to keep his next game and latest stats at hand.',
     browse: 'Find a player',
-    visitor: 'Sign in and star a player to keep his next game and last line at hand.',
+    visitor: 'Sign in and star a player to keep his next game and latest stats at hand.',
     used: {
       one: '%{used} of %{count} free favorite used',
       other: '%{used} of %{count} free favorites used',

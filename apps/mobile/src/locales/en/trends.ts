@@ -12,8 +12,5 @@ export const trends = {
   noneTitle: 'No trends right now',
   none: 'A trend has hit 70% of the time over at least 6 games. New ones appear as results come in.',
   showAll: 'Show all trends',
-  seasonOverTitle: 'The season is over',
-  seasonOver: 'Trends return a week before the next game.',
-  switchTo: { nfl: 'See football trends', nba: 'See basketball trends' },
-  seeGames: 'See the games',
+  seasonOver: 'Trends appear in the week before the next game.',
 } as const;

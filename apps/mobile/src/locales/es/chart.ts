@@ -16,7 +16,7 @@ export const chart: Translation<typeof english> = {
   average: 'Promedio %{value}',
   median: 'Mediana %{value}',
   pushes: { one: '%{count} empate', other: '%{count} empates' },
-  covers: 'Cubre con diferencia mayor que %{margin}',
+  covers: 'Cubre con una diferencia mayor a %{margin}',
   empty: {
     filtered: 'Ningún partido cumple estos filtros.',
     notLoaded: 'Esta estadística no está disponible en estos partidos.',
@@ -28,7 +28,7 @@ export const chart: Translation<typeof english> = {
   slider: 'Mover la línea',
   badLine: 'Escribe una línea entre %{least} y %{most}.',
   home: {
-    book: { name: 'Casas', back: 'Volver a la línea de las casas, %{line}' },
+    book: { name: 'Mercado', back: 'Volver a la línea de las casas, %{line}' },
     usual: { name: 'Habitual', back: 'Volver a la línea habitual, %{line}' },
   },
   venue: 'Local o visitante',

@@ -25,6 +25,7 @@ export const common: Translation<typeof english> = {
     breakEven: 'Equilibrio',
     games: { one: '%{count} partido', other: '%{count} partidos' },
     noGames: 'Sin partidos',
+    seeGames: 'Ver los partidos',
     lineUnavailable: 'Línea no disponible',
     notAvailable: 'No disponible',
     timeTbd: 'Hora por definir',
@@ -47,6 +48,11 @@ export const common: Translation<typeof english> = {
     games: 'Partidos',
     research: 'Análisis',
     saved: 'Guardados',
+  },
+  offSeason: {
+    title: 'La temporada terminó',
+    unscheduled: 'Aún no hay calendario',
+    switchTo: { nfl: 'Ver fútbol americano', nba: 'Ver baloncesto' },
   },
   trouble: {
     offlineTitle: 'Sin conexión',

@@ -83,9 +83,9 @@ export const glossary: Translation<typeof english> = {
     C: { name: 'Pívot', plural: 'pívots' },
   },
   windows: {
-    l5: { long: 'Últimos 5', short: 'Ú5' },
-    l10: { long: 'Últimos 10', short: 'Ú10' },
-    l20: { long: 'Últimos 20', short: 'Ú20' },
+    l5: { long: 'Últimos 5', short: 'U5' },
+    l10: { long: 'Últimos 10', short: 'U10' },
+    l20: { long: 'Últimos 20', short: 'U20' },
     season: { long: 'Temporada', short: 'Temp.' },
   },
   venues: { home: 'Local', away: 'Visitante', neutral: 'Sede neutral' },

@@ -79,11 +79,12 @@ function listed(items: readonly string[]): string {
 export function spanishInjuryNote(note: string): string {
   const pieces = note.split(BREAK).map(termsIn);
   if (pieces.flat().every(({ kind }) => kind === 'unknown' || kind === 'side')) return note;
+  // "Foot/ankle; sprain" lists two places, where "Hand; thumb" narrows one down.
+  const isList = /^[^;]*[/,&]/.test(note);
   const complaints: Term[][] = [];
   for (const piece of pieces.filter((terms) => terms.length)) {
     const last = complaints.at(-1);
-    // "Foot/ankle; sprain" is one ailment in two places.
-    if (last && onlyPlaced(last) && onlyPlaced(piece) && piece.length === 1)
+    if (last && isList && onlyPlaced(last) && onlyPlaced(piece) && piece.length === 1)
       last.push(...piece.map(({ text }) => ({ kind: 'otherPart', text })));
     else if (last && continues(last, piece)) last.push(...piece);
     else complaints.push(piece);

@@ -4,9 +4,7 @@ import type { Translation } from '../types';
 export const picks: Translation<typeof english> = {
   today: 'Selecciones de hoy',
   latest: 'Últimas selecciones',
-  monthRecord: 'Nuestro récord, 30 días',
-  noRecord: 'Sin resultados en 30 días',
-  everyLine: 'Líneas principales',
+  monthRecord: 'Récord, 30 días',
   footnote:
     'Ordenadas por aciertos en los últimos 10 partidos y luego por cuota. Los aciertos son historial, no un pronóstico.',
   card: {
@@ -62,7 +60,7 @@ export const picks: Translation<typeof english> = {
   },
   noMatch: {
     title: 'Ninguna selección coincide',
-    premium: 'Ninguna entró en esta lista. En Todas las props está cada línea principal.',
+    premium: 'Ninguna entró en esta lista. Busca el resto de las líneas en Todas las props.',
     freeTitle: 'Ninguna selección gratis coincide',
     free: 'Premium abre el resto de la lista y todas las líneas principales.',
     seeProps: 'Ver todas las props',
@@ -70,16 +68,11 @@ export const picks: Translation<typeof english> = {
   wait: {
     noLines: 'Aún no hay líneas',
     notPosted: 'Las selecciones salen cuando las casas publican sus líneas.',
-    notPicked: 'Sus selecciones aún no salen.',
+    notPicked: 'Aún no hay selecciones para esos partidos.',
     nextGames: 'Próximos partidos: %{when}',
     comeBackThatDay: 'Vuelve esa mañana.',
     comeBackAt: 'Vuelve después de las %{when}.',
     comeBack: 'Vuelve más cerca del inicio.',
-    seeGames: 'Ver los partidos',
   },
-  seasonOver: {
-    title: 'La temporada terminó',
-    text: 'Las selecciones vuelven la semana previa al próximo partido.',
-    switchTo: { nfl: 'Ver fútbol americano', nba: 'Ver baloncesto' },
-  },
+  seasonOver: 'Las selecciones salen la semana previa al próximo partido.',
 };

@@ -24,8 +24,8 @@ export const plans: Translation<typeof english> = {
       sports: 'Fútbol americano y baloncesto',
     },
     single: {
-      picks: 'Cada selección y prop de %{sport}',
-      trends: 'Cada tendencia de %{sport}',
+      picks: 'Selecciones y props de %{sport}',
+      trends: 'Todas las tendencias de %{sport}',
       saves: 'Guardados sin límite en %{sport}',
       leftOut: 'En %{sport} sigue el plan gratis',
     },
@@ -57,7 +57,7 @@ export const plans: Translation<typeof english> = {
   uncovered: 'Tu plan no incluye %{sport}.',
   restore: 'Restaurar compras',
   news: {
-    closed: 'Las compras no están abiertas en esta versión. Todo el plan gratis funciona.',
+    closed: 'Esta versión no admite compras. El plan gratis funciona completo.',
     offline: 'Sin conexión. Necesitas conexión para comprar.',
     unlocked: 'Tu plan está activo.',
     upToDate: 'Tu plan está al día.',

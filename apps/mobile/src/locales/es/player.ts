@@ -6,7 +6,7 @@ export const player: Translation<typeof english> = {
   noTeam: 'Sin equipo',
   matchup: 'El duelo',
   defense: 'Defensa de %{team}',
-  allows: '%{team} permiten %{amount}',
+  allows: '%{team} permite %{amount}',
   thisSeason: 'Por partido a %{players}',
   lastSeason: 'Por partido a %{players}, la temporada pasada',
   ordinals: { second: '%{place}.º', third: '%{place}.º', other: '%{place}.º' },

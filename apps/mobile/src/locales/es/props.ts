@@ -21,10 +21,10 @@ export const props: Translation<typeof english> = {
   noMatch: 'Ninguna línea disponible cumple todos estos filtros.',
   noLines: 'Las props salen cuando las casas publican las líneas de los próximos partidos.',
   locked: {
-    title: 'Cada línea principal, en una lista',
+    title: 'Todas las líneas principales',
     sort: 'Ordena por últimos 5, 10 o 20, temporada o cuota',
-    filter: 'Filtra por partido, mercado y más o menos',
-    book: 'Mira la mejor cuota, o solo la de tu casa',
+    filter: 'Filtra por partido, mercado y Más/Menos',
+    book: 'Mira la mejor cuota o la de tu casa de apuestas',
     text: 'Esta lista es parte de Premium',
     unlock: 'Desbloquear las props',
   },

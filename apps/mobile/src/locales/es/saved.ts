@@ -7,9 +7,9 @@ export const saved: Translation<typeof english> = {
     added: 'Guardada en Mis selecciones',
     remove: 'Eliminar %{name}',
     swipe: 'Eliminar',
-    emptyTitle: 'Aún no guardas selecciones',
+    emptyTitle: 'Aún no has guardado selecciones',
     emptyInSport: 'Sin selecciones de %{sport}',
-    empty: 'Toca el marcador de cualquier selección y mira aquí si acertó.',
+    empty: 'Guarda cualquier selección y mira aquí si acertó.',
     browse: 'Ver las selecciones de hoy',
     visitor: 'Inicia sesión para guardar selecciones y ver si aciertan. Solo necesitas tu correo.',
     used: {

@@ -16,8 +16,5 @@ export const trends: Translation<typeof english> = {
   noneTitle: 'Sin tendencias por ahora',
   none: 'Una tendencia se ha cumplido el 70% de las veces en al menos 6 partidos. Con cada resultado pueden surgir otras.',
   showAll: 'Ver todas las tendencias',
-  seasonOverTitle: 'La temporada terminó',
-  seasonOver: 'Las tendencias vuelven una semana antes del próximo partido.',
-  switchTo: { nfl: 'Ver las de fútbol americano', nba: 'Ver las de baloncesto' },
-  seeGames: 'Ver los partidos',
+  seasonOver: 'Las tendencias salen la semana previa al próximo partido.',
 };

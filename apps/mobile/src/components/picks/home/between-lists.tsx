@@ -1,16 +1,15 @@
 import { lastDailyRun } from '@overline/core/picks/daily-run';
 import type { ShownList } from '@overline/core/picks/list-state';
-import { otherSport, type Sport } from '@overline/core/sports';
 import { easternDay } from '@overline/core/time';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/layout';
 import { useFormat, type Format } from '../../../hooks/use-format';
 import { useNow } from '../../../hooks/use-now';
+import type { OffSeason } from '../../../hooks/use-off-season';
 import { useT } from '../../../hooks/use-t';
 import type { Translate } from '../../../locales/translate';
 import { hrefs } from '../../../navigation/hrefs';
-import { setSport } from '../../../store/preferences';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -19,8 +18,8 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 
 interface Props {
-  sport: Sport;
   list: ShownList;
+  offSeason: OffSeason;
 }
 
 /** Lines are usually out by the run on a game day's morning. */
@@ -32,20 +31,13 @@ function whenToReturn(start: number, now: number, t: Translate, format: Format):
 }
 
 /** Why no pick is still to come, when to come back, and where to go meanwhile. */
-function useWait({ sport, list: { picks, seasonOver, nextGameAt } }: Props) {
+function useWait({ offSeason, list: { picks, seasonOver, nextGameAt } }: Props) {
   const t = useT();
   const format = useFormat();
   const now = useNow();
   const nextGames = nextGameAt && t('picks.wait.nextGames', { when: format.moment(nextGameAt) });
-  if (seasonOver || !nextGames) {
-    const other = otherSport(sport);
-    return {
-      icon: 'trophy-outline',
-      title: t('picks.seasonOver.title'),
-      text: t('picks.seasonOver.text') + (nextGames ? ` ${nextGames}.` : ''),
-      action: { label: t(`picks.seasonOver.switchTo.${other}`), onPress: () => setSport(other) },
-    } as const;
-  }
+  if (seasonOver || !nextGames)
+    return { ...offSeason, text: t('picks.seasonOver') + (nextGames ? ` ${nextGames}.` : '') };
   const start = Date.parse(nextGameAt);
   const comeBack = whenToReturn(start, now, t, format);
   const words = picks.length
@@ -58,7 +50,7 @@ function useWait({ sport, list: { picks, seasonOver, nextGameAt } }: Props) {
   return {
     icon: 'time-outline',
     ...words,
-    action: { label: t('picks.wait.seeGames'), onPress },
+    action: { label: t('common.seeGames'), onPress },
   } as const;
 }
 

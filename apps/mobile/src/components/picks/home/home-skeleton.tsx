@@ -2,12 +2,12 @@ import { PILL_HEIGHT, RADIUS } from '../../../constants/layout';
 import { Skeleton } from '../../ui/skeleton';
 import { CardSkeletons } from '../card/card-outline';
 
-/** The shortcuts, the filters and the first cards. */
+/** The filters, the shortcuts and the first cards. */
 export function HomeSkeleton() {
   return (
     <>
-      <Skeleton height={52} radius={RADIUS.card} />
       <Skeleton height={PILL_HEIGHT} radius={RADIUS.pill} />
+      <Skeleton width={200} height={24} />
       <CardSkeletons />
     </>
   );

@@ -15,7 +15,7 @@ export function NoProps({ choices: { filtered, clear } }: { choices: PropChoices
     );
   return (
     <EmptyState icon="time-outline" title={t('picks.wait.noLines')} text={t('props.noLines')}>
-      <Button label={t('picks.wait.seeGames')} onPress={() => router.dismissTo(hrefs.games())} />
+      <Button label={t('common.seeGames')} onPress={() => router.dismissTo(hrefs.games())} />
     </EmptyState>
   );
 }
