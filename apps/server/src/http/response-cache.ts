@@ -17,6 +17,7 @@ interface Entry extends PackedJson {
 
 /** How long a write by any process can go unnoticed here. */
 const VERSION_CHECK_MS = 100;
+const MOST_ADDRESSES = 1000;
 const MOST_BYTES = 24 * 1024 * 1024;
 
 /** Replies that are the same for everyone with the same access, built once for each data version. */
@@ -28,7 +29,9 @@ export class ResponseCache {
     sizeCalculation: ({ plain, gzipped }) => plain.buffer.byteLength + gzipped.buffer.byteLength,
   });
   private readonly building = new Map<string, Promise<Entry>>();
-  private check = { at: -Infinity, version: Promise.resolve(0) };
+  private readonly visitorKeys = new LRUCache<string, string>({ max: MOST_ADDRESSES });
+  private checked = { at: -Infinity, version: 0 };
+  private checking: Promise<number> | undefined;
 
   constructor(
     private readonly database: Database,
@@ -38,20 +41,46 @@ export class ResponseCache {
 
   /** `variant` holds all that the reply depends on: the validated input and the caller's access. */
   async send(reply: FastifyReply, variant: unknown, build: Build): Promise<void> {
-    const key = `${reply.request.routeOptions.url}${JSON.stringify(variant)}`;
-    const version = await this.currentVersion();
-    const now = this.clock.now();
-    const held = this.entries.get(key);
-    const fresh = held && held.version >= version && held.from <= now && now < held.until;
-    sendPacked(reply, fresh ? held : await this.rebuild(key, version, build));
+    const { url, headers } = reply.request;
+    const key = `${url.split('?', 1)[0]}${JSON.stringify(variant)}`;
+    if (!headers.authorization) this.visitorKeys.set(url, key);
+    const version = this.knownVersion() ?? (await this.readVersion());
+    sendPacked(reply, this.fresh(key, version) ?? (await this.rebuild(key, version, build)));
   }
 
-  private currentVersion(): Promise<number> {
+  /** Answers a visitor's repeat of an address, which has passed its guard and schema before. */
+  resend(reply: FastifyReply): boolean {
+    const { method, url, headers } = reply.request;
+    const key = method === 'GET' && !headers.authorization && this.visitorKeys.get(url);
+    const version = this.knownVersion();
+    const entry = key && version !== undefined && this.fresh(key, version);
+    if (entry) sendPacked(reply, entry);
+    return Boolean(entry);
+  }
+
+  private fresh(key: string, version: number): Entry | undefined {
+    const held = this.entries.get(key);
+    const now = this.clock.now();
+    return held && held.version >= version && held.from <= now && now < held.until
+      ? held
+      : undefined;
+  }
+
+  private knownVersion(): number | undefined {
+    return performance.now() - this.checked.at < VERSION_CHECK_MS
+      ? this.checked.version
+      : undefined;
+  }
+
+  private readVersion(): Promise<number> {
     const at = performance.now();
-    if (at - this.check.at > VERSION_CHECK_MS) {
-      this.check = { at, version: readVersions(this.database.db).then((all) => all().version) };
-    }
-    return this.check.version;
+    this.checking ??= readVersions(this.database.db)
+      .then((versions) => {
+        this.checked = { at, version: versions().version };
+        return this.checked.version;
+      })
+      .finally(() => (this.checking = undefined));
+    return this.checking;
   }
 
   /** Callers who arrive during a build wait for it, so a new version costs one build a reply. */

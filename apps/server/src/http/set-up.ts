@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Settings } from '../settings.ts';
 import { ApiError } from './api-error.ts';
 import { ErrorFilter, sendError } from './error.filter.ts';
+import { ResponseCache } from './response-cache.ts';
 
 const SLOW_CALL_MS = 1000;
 const THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -29,6 +30,15 @@ function readJsonOnly(server: FastifyInstance): void {
   );
 }
 
+function warnIfSlow({ raw, request }: FastifyReply): void {
+  const start = performance.now();
+  raw.once('close', () => {
+    const took = Math.round(performance.now() - start);
+    if (took > SLOW_CALL_MS)
+      Logger.warn(`Took ${took} ms`, `${request.method} ${request.routeOptions.url}`);
+  });
+}
+
 export function createAdapter({ TRUST_PROXY }: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
@@ -45,12 +55,6 @@ export function createAdapter({ TRUST_PROXY }: Settings): FastifyAdapter {
     .addHook('onRequest', (_request, reply, done) => {
       reply.headers(HEADERS);
       done();
-    })
-    .addHook('onResponse', ({ method, routeOptions }, { elapsedTime }, done) => {
-      if (elapsedTime > SLOW_CALL_MS) {
-        Logger.warn(`Took ${Math.round(elapsedTime)} ms`, `${method} ${routeOptions.url}`);
-      }
-      done();
     });
   return adapter;
 }
@@ -61,6 +65,15 @@ export function setUpHttp(app: NestFastifyApplication, { ALLOWED_ORIGINS }: Sett
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
+  const cache = app.get(ResponseCache);
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('preValidation', (_request, reply, done) => {
+      if (cache.resend(reply)) return;
+      warnIfSlow(reply);
+      done();
+    });
   app.useGlobalFilters(new ErrorFilter());
   app.useGlobalPipes(
     new StandardSchemaValidationPipe({

@@ -172,7 +172,7 @@ CREATE TABLE "odds_boards" (
 	"alternate" boolean NOT NULL,
 	"book" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	"lines" jsonb NOT NULL,
+	"lines" json NOT NULL,
 	"loaded_at" timestamp (3) with time zone NOT NULL,
 	"quoted_as" text collate "C",
 	CONSTRAINT "odds_boards_game_id_market_alternate_book_updated_at_pk" PRIMARY KEY("game_id","market","alternate","book","updated_at")
