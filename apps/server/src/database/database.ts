@@ -15,6 +15,9 @@ const DRIZZLE = { casing: 'snake_case' } as const;
 /** A machine that vanishes closes no connection, and its locks would stop the others for hours. */
 const IDLE_LIMIT = `set local idle_in_transaction_session_timeout = '5min'`;
 
+/** On a large table the planner would compile a query, which takes longer than running it. */
+const NO_JIT = 'set local jit = off';
+
 const BEGIN = {
   write: 'begin',
   snapshot: 'begin isolation level repeatable read',
@@ -53,7 +56,7 @@ export class Database implements OnApplicationShutdown {
     const client = await this.pool.connect();
     let broken = false;
     try {
-      await client.query(`${BEGIN[kind]}; ${IDLE_LIMIT}`);
+      await client.query(`${BEGIN[kind]}; ${IDLE_LIMIT}; ${NO_JIT}`);
       const result = await work(drizzle(client, DRIZZLE));
       await client.query('commit');
       return result;

@@ -1,4 +1,4 @@
-import { gameState } from '@overline/core/league/game';
+import { remember } from '@overline/core/collections';
 import { League, RECENT_GAMES, type Participation } from '@overline/core/league/league';
 import type { Listing } from '@overline/core/league/player';
 import { Schedule } from '@overline/core/league/schedule';
@@ -13,16 +13,16 @@ const REPORT_DAYS = 21;
 /** A player whom no row has named for longer than this is on no depth chart or injury list. */
 const ACTIVE_DAYS = 400;
 
+const countingGames = new WeakMap<Schedule, SQL>();
+
 /** Holds an appearance's `game_id` to the games whose results count. */
 export function resultCounts(schedule: Schedule): SQL {
-  let last = '';
-  const open: string[] = [];
-  for (const game of schedule.games) {
-    if (gameState(game, schedule.at) !== 'final') open.push(game.id);
-    else if (game.id > last) last = game.id;
-  }
-  const earlier = open.filter((id) => id < last);
-  return sql`game_id <= ${last} and game_id <> all(${sql.param(earlier)}::text[])`;
+  return remember(countingGames, schedule, () => {
+    const ids = schedule.games.map(({ id }) => id);
+    const last = ids.reduce((most, id) => (id > most && schedule.result(id) ? id : most), '');
+    const open = ids.filter((id) => id < last && !schedule.result(id));
+    return sql`game_id <= ${last} and game_id <> all(${sql.param(open)}::text[])`;
+  });
 }
 
 async function readRecent(db: Db, schedule: Schedule, today: string): Promise<Participation[]> {

@@ -91,7 +91,7 @@ export async function readSubjectBoards(
   const { rows } = await tx.execute<BoardRow & { index: number }>(sql`
     select w.index, ${BOARD_COLUMNS},
       case when w.player is null then b.lines
-        else (select jsonb_object_agg(name, b.lines -> name) from unnest(n.names) name)
+        else (select json_object_agg(name, b.lines -> name) from unnest(n.names) name)
       end as lines
     from json_to_recordset(${JSON.stringify(wanted)})
       w(index int, game text, player text, market text, until timestamptz)

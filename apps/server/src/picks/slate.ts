@@ -38,11 +38,20 @@ export async function readCandidates(snapshot: Snapshot, league: League, depth =
   });
 }
 
-/** The slate's best 25. Ten games are enough to rank by; only the winners need all of theirs. */
+/** Enough games for any window on these cards, since nobody plays twice in a day. */
+function cardDepth({ schedule }: League, cards: readonly Candidate[]): number {
+  const seasons = new Set(cards.map(({ game }) => game.season));
+  const played = schedule.games.filter(
+    ({ id, season }) => seasons.has(season) && schedule.result(id),
+  );
+  return Math.max(WINDOW_SIZES.l20, new Set(played.map(({ day }) => day)).size);
+}
+
+/** The slate's best 25. Ten games are enough to rank by; only the winners need more. */
 export async function readBestCandidates(snapshot: Snapshot, league: League): Promise<Candidate[]> {
   const best = rankPicks(await readCandidates(snapshot, league, WINDOW_SIZES.l10));
   const subjectIds = best.map(({ subjectId }) => subjectId);
-  const logOf = await readSubjectLogs(snapshot, league, subjectIds, LOG_LIMIT);
+  const logOf = await readSubjectLogs(snapshot, league, subjectIds, cardDepth(league, best));
   return best.map((candidate) => {
     const games = eligibleGames(logOf(candidate.subjectId), candidate.market);
     return { ...candidate, history: historyOf(games, candidate.game.season) };

@@ -17,6 +17,8 @@ export interface LeagueFacts {
   listings: readonly Listing[];
 }
 
+type CountedRow = Pick<Participation, 'teamId' | 'played' | 'usage'> & { game: Game };
+
 interface Placement {
   teamId: string;
   day: string;
@@ -28,8 +30,10 @@ export class League {
   readonly players: readonly Player[];
   readonly availability: Availability;
   private readonly byId: Map<string, Player>;
-  private readonly rowsByPlayer: Map<string, (Participation & { game: Game })[]>;
+  private readonly rowsByPlayer: Map<string, Participation[]>;
+  private readonly counted = new Map<string, CountedRow[]>();
   private readonly squads = new Map<string, Player[]>();
+  private byTeam: Map<string | undefined, Player[]> | undefined;
 
   constructor(
     readonly schedule: Schedule,
@@ -37,14 +41,7 @@ export class League {
   ) {
     this.players = players;
     this.byId = new Map(players.map((player) => [player.id, player]));
-    const rows = recent.flatMap((row) => {
-      const game = schedule.result(row.gameId);
-      return game ? [{ ...row, game }] : [];
-    });
-    this.rowsByPlayer = groupBy(rows, ({ playerId }) => playerId);
-    for (const own of this.rowsByPlayer.values()) {
-      own.sort((a, b) => compareKeys(b.gameId, a.gameId));
-    }
+    this.rowsByPlayer = groupBy(recent, ({ playerId }) => playerId);
     this.availability = new Availability(schedule, listings, (id) => this.lastPlayedOn(id));
   }
 
@@ -72,9 +69,10 @@ export class League {
   }
 
   /** His last five games played, newest first. */
-  recentGames(playerId: string): (Participation & { game: Game })[] {
-    const rows = this.rowsByPlayer.get(playerId) ?? [];
-    return rows.filter(({ played }) => played).slice(0, RECENT_GAMES);
+  recentGames(playerId: string): CountedRow[] {
+    return this.rowsOf(playerId)
+      .filter(({ played }) => played)
+      .slice(0, RECENT_GAMES);
   }
 
   lastPlayedOn(playerId: string): string | undefined {
@@ -89,16 +87,29 @@ export class League {
     return remember(this.squads, teamId, () => {
       const results = this.schedule.resultsOf(teamId).slice(0, RECENT_GAMES);
       const since = results.filter(({ season }) => season === results[0]?.season).at(-1)?.day ?? '';
-      return this.players.filter(({ id }) => {
+      this.byTeam ??= groupBy(this.players, ({ id }) => this.placement(id)?.teamId);
+      return (this.byTeam.get(teamId) ?? []).filter(({ id }) => {
         const placement = this.placement(id);
-        if (placement?.teamId !== teamId || placement.released) return false;
+        if (!placement || placement.released) return false;
         return placement.day >= since || this.statusOf(id) === 'IR';
       });
     });
   }
 
+  /** His rows in games whose results count, newest first. */
+  private rowsOf(playerId: string): CountedRow[] {
+    return remember(this.counted, playerId, () =>
+      (this.rowsByPlayer.get(playerId) ?? [])
+        .flatMap(({ gameId, teamId, played, usage }) => {
+          const game = this.schedule.result(gameId);
+          return game ? { game, teamId, played, usage } : [];
+        })
+        .sort((a, b) => compareKeys(b.game.id, a.game.id)),
+    );
+  }
+
   private placement(playerId: string): Placement | undefined {
-    const row = this.rowsByPlayer.get(playerId)?.[0];
+    const row = this.rowsOf(playerId)[0];
     const listing = this.availability.listingsOf(playerId)[0];
     if (listing && (!row || listing.day > row.game.day)) {
       const { teamId, day, designation } = listing;

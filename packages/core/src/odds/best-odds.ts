@@ -10,20 +10,29 @@ export interface Price {
   updatedAt: number;
 }
 
-/** Each book's highest price on a side of a line, alternate keys included, the best first. */
-export function pricesAt(quotes: readonly Quote[], side: Side, line: number): Price[] {
+function offered(quotes: readonly Quote[], side: Side, line: number): Price[] {
   const prices: Price[] = [];
   for (const quote of quotes) {
+    if (quote.line !== line) continue;
     const odds = side === 'under' ? quote.under : quote.over;
-    if (quote.line !== line || odds === null) continue;
-    prices.push({ book: quote.book, odds, updatedAt: quote.updatedAt });
+    if (odds !== null) prices.push({ book: quote.book, odds, updatedAt: quote.updatedAt });
   }
-  prices.sort((a, b) => b.odds - a.odds || compareKeys(a.book, b.book));
-  return firstOfEach(prices, ({ book }) => book);
+  return prices;
+}
+
+const bestFirst = (a: Price, b: Price) => b.odds - a.odds || compareKeys(a.book, b.book);
+
+/** Each book's highest price on a side of a line, alternate keys included, the best first. */
+export function pricesAt(quotes: readonly Quote[], side: Side, line: number): Price[] {
+  return firstOfEach(offered(quotes, side, line).sort(bestFirst), ({ book }) => book);
 }
 
 export function bestPrice(quotes: readonly Quote[], side: Side, line: number): Price | undefined {
-  return pricesAt(quotes, side, line)[0];
+  let best: Price | undefined;
+  for (const price of offered(quotes, side, line)) {
+    if (!best || bestFirst(price, best) < 0) best = price;
+  }
+  return best;
 }
 
 /** The median of the books' chances without their margins. Null where none quotes both sides. */

@@ -1,7 +1,7 @@
 import type { Market } from '@overline/core/markets';
 import type { PricedLine } from '@overline/core/odds/boards';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { moment, slug } from './columns.ts';
 
 /** One row is all that a book offered on a game under one market key, at one update. */
@@ -14,7 +14,7 @@ export const oddsBoards = pgTable(
     book: text().notNull(),
     updatedAt: moment().notNull(),
     /** By team id, by core's WHOLE_GAME, or by a player's name as it stands in `odds_names`. */
-    lines: jsonb().$type<Record<string, PricedLine[]>>().notNull(),
+    lines: json().$type<Record<string, PricedLine[]>>().notNull(),
     loadedAt: moment().notNull(),
     /** The id that the odds file gave the game, where it had the day wrong. */
     quotedAs: slug(),
