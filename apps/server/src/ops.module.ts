@@ -6,18 +6,20 @@ import { Grants } from './entitlements/grants.ts';
 import { LoadCommand } from './loads/load.command.ts';
 import { Loader } from './loads/loader.ts';
 import { StatusCommand } from './loads/status/status.command.ts';
+import { PickIds } from './picks/pick-ids.ts';
+import { PickJob } from './picks/pick-job.ts';
 import { PicksCommand } from './picks/picks.command.ts';
-import { PicksModule } from './picks/picks.module.ts';
 import { SettleCommand } from './saved/settle.command.ts';
 import { Settlement } from './saved/settlement.ts';
 
-/** The operator's commands, with the services that they call. */
+/** The operator's commands, with the services that they call. No controller is loaded. */
 @Module({
-  imports: [PicksModule],
   providers: [
     Loader,
     LoadCommand,
     StatusCommand,
+    PickIds,
+    PickJob,
     PicksCommand,
     Accounts,
     Limits,
