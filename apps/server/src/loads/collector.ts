@@ -1,4 +1,3 @@
-import { remember } from '@overline/core/collections';
 import { gameId } from '@overline/core/league/game';
 import { seasonOfDay, sportOfId, SPORTS, type Sport } from '@overline/core/sports';
 import { BoardCollector } from './board-collector.ts';
@@ -18,6 +17,15 @@ import type {
 
 type Place = SetKey & { sport: Sport };
 
+interface OpenSet {
+  place: Place;
+  season: number;
+  entries: Map<string, Entry>;
+}
+
+const isSamePlace = (a: Place, b: Place) =>
+  a.teamId === b.teamId && a.slot === b.slot && a.kind === b.kind && a.edition === b.edition;
+
 export function seasonOfSlot(sport: Sport, slot: string): number {
   return isWeek(slot) ? parseInt(slot) : seasonOfDay(sport, slot);
 }
@@ -33,7 +41,8 @@ export class Collector {
   private readonly games = new Map<string, GameRecord>();
   private readonly players = new Map<string, PlayerRecord>();
   private readonly aliases = new Map<string, AliasRecord>();
-  private readonly sets = new Map<string, { place: Place; entries: Map<string, Entry> }>();
+  private readonly sets = new Map<string, OpenSet>();
+  private lastSet?: OpenSet;
 
   constructor(readonly hasGame: HasGame) {}
 
@@ -66,15 +75,12 @@ export class Collector {
   }
 
   has(place: Place): boolean {
-    return this.sets.has(setId(place));
+    return this.setAt(place) !== undefined;
   }
 
   /** A row about a player whom some other file must describe. */
   entry(place: Place, entry: Entry): void {
-    const { entries } = remember(this.sets, setId(place), () => ({
-      place,
-      entries: new Map<string, Entry>(),
-    }));
+    const { entries } = this.open(place);
     const held = isTyped(place.kind) ? entries.get(entryId(entry)) : undefined;
     entries.set(entryId(entry), held ? mergeEntry(held, entry) : entry);
   }
@@ -87,9 +93,9 @@ export class Collector {
     more?: Partial<PlayerFacts>,
   ): void {
     this.entry(place, entry);
-    const { sport, teamId, slot } = place;
+    const { sport, teamId } = place;
     const { key, name, position } = entry;
-    const season = seasonOfSlot(sport, slot);
+    const { season } = this.open(place);
     const held = this.players.get(key)?.facts;
     const isKnown =
       held?.name === name && held.position === position && held.seasons[teamId]?.includes(season);
@@ -115,5 +121,20 @@ export class Collector {
       };
       return Object.values(own).some((list) => list.length) ? [{ sport, ...own }] : [];
     });
+  }
+
+  /** A team's rows mostly come together, so the last set is tried first. */
+  private setAt(place: Place): OpenSet | undefined {
+    if (this.lastSet && isSamePlace(this.lastSet.place, place)) return this.lastSet;
+    return (this.lastSet = this.sets.get(setId(place)));
+  }
+
+  private open(place: Place): OpenSet {
+    const held = this.setAt(place);
+    if (held) return held;
+    const season = seasonOfSlot(place.sport, place.slot);
+    const set = { place, season, entries: new Map<string, Entry>() };
+    this.sets.set(setId(place), set);
+    return set;
   }
 }

@@ -12,6 +12,7 @@ import { readLeftovers } from './leftovers.ts';
 import { readFile, type FileContents } from './read-file.ts';
 import type { FileReport, LoadReport } from './report.ts';
 import { takeTurn } from './writing/lock.ts';
+import { refreshStatistics } from './writing/statistics.ts';
 import type { KnownPlayers } from './writing/store-players.ts';
 import { emptyTally } from './writing/tally.ts';
 import { writeRecords } from './writing/write-records.ts';
@@ -32,6 +33,28 @@ type InTransaction = <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
 /** After this many changed records the planner's statistics are too old to wait for autovacuum. */
 const BIG_LOAD = 5000;
 
+/** Starts at once, but asks after a game only when the file before it has been written. */
+async function readAfter(
+  earlier: Promise<unknown> | undefined,
+  path: string,
+  inTransaction: InTransaction,
+): Promise<FileContents | FileFault> {
+  try {
+    return await readFile(path, async (id) => {
+      await earlier;
+      return inTransaction(async (tx) => (await tx.$count(games, eq(games.id, id))) > 0);
+    });
+  } catch (error) {
+    if (error instanceof FileFault) return error;
+    throw error;
+  }
+}
+
+function refusal(path: string, { message }: FileFault): FileReport {
+  const nothing = { kind: null, skipped: {}, visible: false, newPlayers: [], ...emptyTally() };
+  return { path, failure: message, ...nothing };
+}
+
 @Injectable()
 export class Loader {
   private readonly known: KnownPlayers = new Map();
@@ -44,19 +67,15 @@ export class Loader {
   /** Loads files and folders, each file whole or not at all. A bad file is reported, not thrown. */
   async load(paths: readonly string[], options: LoadOptions = {}): Promise<LoadReport> {
     if (options.dryRun) return this.rehearse(paths, options);
-    const { db } = this.database;
     const files = await this.loadEach(paths, options, (work) => this.database.transaction(work));
     if (sum(files.map(({ added, changed }) => added + changed)) >= BIG_LOAD) {
-      await db.execute(sql`analyze (skip_locked)
-        games, players, appearances (player_id, game_id, team_id, played), listings, odds_names,
-        odds_boards (game_id, market, alternate, book, updated_at),
-        source_games, source_sets (team_id, slot, kind, sport, waiting)`);
+      await this.database.transaction(refreshStatistics);
     }
     if ((options.queueJobs ?? true) && files.some(({ visible }) => visible)) {
       await this.jobs.send('picks');
       await this.jobs.send('settle');
     }
-    return { dryRun: false, files, ...(await readLeftovers(db)) };
+    return { dryRun: false, files, ...(await readLeftovers(this.database.db)) };
   }
 
   /** One transaction holds every file, so that each sees those before it, and is then undone. */
@@ -76,25 +95,20 @@ export class Loader {
     inTransaction: InTransaction,
   ) {
     const files = (await Promise.all(paths.map((path) => listFiles(path)))).flat();
-    const hasGame = (id: string) =>
-      inTransaction(async (tx) => (await tx.$count(games, eq(games.id, id))) > 0);
     const reports: FileReport[] = [];
+    let ahead: ReturnType<typeof readAfter> | undefined;
     for (const [index, path] of files.entries()) {
       options.onProgress?.({ path, index, total: files.length });
-      try {
-        const contents = await readFile(path, hasGame);
-        reports.push(await inTransaction((tx) => this.write(tx, path, contents, options)));
-      } catch (error) {
-        if (!(error instanceof FileFault)) throw error;
-        const nothing = {
-          kind: null,
-          skipped: {},
-          visible: false,
-          newPlayers: [],
-          ...emptyTally(),
-        };
-        reports.push({ path, failure: error.message, ...nothing });
-      }
+      const contents = await (ahead ?? readAfter(undefined, path, inTransaction));
+      const report =
+        contents instanceof FileFault
+          ? Promise.resolve(refusal(path, contents))
+          : inTransaction((tx) => this.write(tx, path, contents, options));
+      // The next file is read while the database works on this one, and fails only in its turn.
+      const next = files[index + 1];
+      ahead = next === undefined ? undefined : readAfter(report, next, inTransaction);
+      ahead?.catch(() => undefined);
+      reports.push(await report);
     }
     return reports;
   }

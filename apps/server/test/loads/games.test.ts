@@ -184,4 +184,13 @@ describe('the game in an odds file', () => {
     await load(total('2026-12-20T02:00:00Z'));
     expect(await allGames()).toMatchObject([{ day: '2026-12-18' }, { day: '2026-12-19' }]);
   });
+
+  it('takes its sport from the schedule just before it in the same load', async () => {
+    const cities = { ...quoting, home: 'Atlanta', away: 'Miami', start: '2026-12-18 19:30' };
+    await load(
+      csv('sport,date,away,home', 'nba,2026-12-18,MIA,ATL'),
+      oddsSheet(cities, 'totals,Over,,-110,220.5'),
+    );
+    expect(await allGames()).toMatchObject([{ id: 'nba-2026-12-18-atl-mia', total: 220.5 }]);
+  });
 });

@@ -7,6 +7,8 @@ import { refuse, type Cell } from './columns.ts';
 
 dayjs.extend(customParseFormat);
 
+/** What publishers write, which needs no search through spellings. */
+const ISO_DAY = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const YEAR_LAST = /(?<![\d/-])(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d{2})(?![\d/-])/g;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const CLOCK = /^(\d{1,2})(?:[:.](\d\d)(?::(\d\d(?:\.\d+)?))?)?\s*(?:([ap])\.?m?\.?)?$/i;
@@ -38,6 +40,7 @@ function spellingsOf(text: string, [first, second]: string[], style: Style): str
 }
 
 function calendarDay(text: string, style: Style): string {
+  if (ISO_DAY.test(text) && addDays(text, 0) === text) return text;
   if (/^[45]\d{4}$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Number(text));
   const bare = text.replace(WEEKDAY, '');
   const parts = bare

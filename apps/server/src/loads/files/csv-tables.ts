@@ -9,7 +9,7 @@ import type { Style, Table } from './table.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH = { bytes: 32_768, lines: 20 };
-const CHUNK = 65_536;
+const CHUNK = 16_384;
 const DIALECT = { relax_column_count: true, relax_quotes: true, max_record_size: 2 ** 22 };
 
 /** Pauses between chunks, so that a server goes on answering while it reads a file. */
@@ -35,11 +35,12 @@ async function eachRecord(
 ): Promise<void> {
   let line = firstLine;
   const lineEnds = body.includes('\r') ? ['\r\n', '\n', '\r'] : '\n';
+  const hasQuotes = body.includes('"');
   const parser = parse({ ...DIALECT, delimiter, record_delimiter: lineEnds });
   parser.on('data', (cells: string[]) => {
     try {
       if (!parser.destroyed && !cells.every(isBlank)) take(cells, `line ${line}`);
-      line += 1 + lineBreaksIn(cells);
+      line += hasQuotes ? 1 + lineBreaksIn(cells) : 1;
     } catch (error) {
       parser.destroy(error as Error);
     }
@@ -54,7 +55,7 @@ function rowReader(body: Buffer, header: string[], delimiter: string, firstLine:
   const miscount = (cells: string[], hint: string, where: string) =>
     new FileFault(`${cells.length} cells under a header of ${header.length}; ${hint}`, where);
 
-  const eachRow: Table['eachRow'] = async ({ places, shortRows }, take) => {
+  const eachRow: Table['eachRow'] = async ({ shortRows }, take) => {
     const cutOff = new CutOffWatch(header.length);
     await eachRecord(body, { delimiter, firstLine }, (cells, where) => {
       if (cells.length > header.length && !cells.slice(header.length).every(isBlank)) {
@@ -66,10 +67,7 @@ function rowReader(body: Buffer, header: string[], delimiter: string, firstLine:
       cutOff.see(cells, where);
       // Files joined end to end repeat their header.
       if (header.every((name, place) => name === cells[place]?.trim())) return;
-      take(
-        places.map((place) => (place < 0 ? '' : (cells[place] ?? ''))),
-        where,
-      );
+      take(cells, where);
     });
     cutOff.check(/[\r\n][ \t]*$/.test(body.subarray(-256).toString()));
   };

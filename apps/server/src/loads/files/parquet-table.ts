@@ -39,8 +39,8 @@ export async function parquetTable(bytes: Buffer): Promise<Table> {
     headerAt: 'the header',
     style: PLAIN_STYLE,
     async eachRow({ places }, take) {
-      const names = places.map((place) => header[place]);
-      const columns = names.filter((name) => name !== undefined);
+      const wanted = [...header.entries()].filter(([place]) => places.includes(place));
+      const columns = wanted.map(([, name]) => name);
       let count = 0;
       // One group of rows at a time keeps memory flat.
       for (const group of metadata.row_groups) {
@@ -48,10 +48,9 @@ export async function parquetTable(bytes: Buffer): Promise<Table> {
         const options = { file, metadata, columns, compressors, ...range };
         for (const row of await parquetReadObjects(options).catch(refuse)) {
           if (++count % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
-          take(
-            names.map((name) => (name ? asText(row[name]) : '')),
-            `row ${count}`,
-          );
+          const cells = new Array<string>(header.length);
+          for (const [place, name] of wanted) cells[place] = asText(row[name]);
+          take(cells, `row ${count}`);
         }
       }
     },

@@ -14,7 +14,7 @@ export interface Table {
   /** Where the header is, as a fault names it. */
   headerAt: string;
   style: Style;
-  /** Gives each row's cells at the wanted places in the header. Place -1 is always empty. */
+  /** Gives each row's cells by their places in the header. Those not wanted may be left out. */
   eachRow(
     wanted: { places: number[]; shortRows: boolean },
     take: (cells: string[], where: string) => void,

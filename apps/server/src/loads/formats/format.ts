@@ -27,19 +27,22 @@ function placeIn(folded: readonly string[], name: string, columns: Columns): num
 
 function readTable<C extends Columns>(format: Definition<C>, table: Table, found: Collector) {
   const folded = table.header.map(foldHeader);
-  const fields = Object.entries(format.columns).map(([name, column], index) => {
+  const fields = Object.entries(format.columns).map(([name, column]) => {
     const place = placeIn(folded, name, format.columns);
     if (place >= 0 && folded.includes(folded[place] ?? '', place + 1)) {
       throw new FileFault(`the column "${name}" is there twice`, table.headerAt);
     }
-    return { name, place, index, read: cellReader(column, table.style) };
+    return { name, place, read: cellReader(column, table.style) };
   });
-  const wanted = { places: fields.map(({ place }) => place), shortRows: format.typed ?? false };
+  const given = fields.filter(({ place }) => place >= 0);
+  // Filling in a copy is much quicker than growing each row a field at a time.
+  const blank = Object.fromEntries<unknown>(fields.map(({ name }) => [name, undefined]));
+  const wanted = { places: given.map(({ place }) => place), shortRows: format.typed ?? false };
   return table.eachRow(wanted, (cells, where) => {
-    const row: Record<string, unknown> = {};
+    const row = { ...blank };
     let column = '';
     try {
-      for (const { name, index, read } of fields) row[(column = name)] = read(cells[index] ?? '');
+      for (const { name, place, read } of given) row[(column = name)] = read(cells[place] ?? '');
       column = '';
       format.read(row as Row<C>, found, where);
     } catch (error) {

@@ -8,19 +8,38 @@ import type { Tx } from '../../database/database.ts';
 type Row<Table extends PgTable> = Table['$inferInsert'];
 type Field<Table extends PgTable> = keyof Row<Table> & string;
 
+/** A column's cell in the row before. Most cells equal it, and its text then serves again. */
+interface LastCell {
+  field: string;
+  column: Column;
+  end: string;
+  value?: unknown;
+  text: string;
+}
+
 const CHUNK = 65_536;
 const SPECIAL = /[\\\t\n\r]/g;
 
 function copyText(column: Column, value: unknown): string {
   if (value === null || value === undefined) return '\\N';
   const sent = column.mapToDriverValue(value) as string | number | boolean;
-  return typeof sent === 'string' ? sent.replace(SPECIAL, '\\$&') : String(sent);
+  if (typeof sent !== 'string') return String(sent);
+  return sent.search(SPECIAL) < 0 ? sent : sent.replace(SPECIAL, '\\$&');
 }
 
-function* copyChunks(columns: [string, Column][], rows: readonly Record<string, unknown>[]) {
+function* copyChunks(columns: [string, Column][], rows: Iterable<Record<string, unknown>>) {
+  const cells = columns.map(([field, column], place): LastCell => {
+    const end = place + 1 < columns.length ? '\t' : '\n';
+    return { field, column, end, text: copyText(column, null) + end };
+  });
   let chunk = '';
   for (const row of rows) {
-    chunk += `${columns.map(([field, column]) => copyText(column, row[field])).join('\t')}\n`;
+    for (const cell of cells) {
+      const value = row[cell.field];
+      if (value !== cell.value) cell.text = copyText(cell.column, value) + cell.end;
+      cell.value = value;
+      chunk += cell.text;
+    }
     if (chunk.length < CHUNK) continue;
     yield chunk;
     chunk = '';
@@ -28,12 +47,13 @@ function* copyChunks(columns: [string, Column][], rows: readonly Record<string, 
   yield chunk;
 }
 
+/** Rows that come from a generator are made while the database takes in those before them. */
 export async function copyRows<Table extends PgTable>(
   tx: Tx,
   table: Table,
-  rows: readonly Row<Table>[],
+  rows: readonly Row<Table>[] | Generator<Row<Table>>,
 ) {
-  if (!rows.length) return;
+  if ('length' in rows && !rows.length) return;
   const columns = Object.entries<Column>(getTableColumns(table));
   const names = columns.map(([, { name, keyAsName }]) => (keyAsName ? toSnakeCase(name) : name));
   const copy = copyFrom(`copy "${getTableName(table)}" ("${names.join('", "')}") from stdin`);
@@ -41,7 +61,7 @@ export async function copyRows<Table extends PgTable>(
 }
 
 /** Like `inArray`, but with one parameter however long the list. */
-export function among(column: Column, values: Iterable<string>): SQL {
+export function among(column: Column | SQL, values: Iterable<string>): SQL {
   return sql`${column} = any(${sql.param([...values])})`;
 }
 

@@ -1,7 +1,8 @@
-import { isNotNull } from 'drizzle-orm';
+import { and, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { sourceGames } from '../../database/schema/loads.ts';
 import { isWeek } from '../records.ts';
 import { gameInId } from '../matching/game-in-id.ts';
+import { among } from './bulk.ts';
 import { slotKey, type TeamSlot, type Write } from './write.ts';
 
 /** Turns a football team's weeks into the days of its games, and back. */
@@ -12,12 +13,21 @@ export interface Calendar {
   bothSlots(teamSlot: TeamSlot): TeamSlot[];
 }
 
-export async function readCalendar({ tx, sport }: Write): Promise<Calendar> {
+/** The scheduled games on each day that one of these slots can mean. */
+async function readWeeks({ tx }: Write, slots: readonly TeamSlot[]) {
   const { gameId, week } = sourceGames;
-  const rows =
-    sport === 'nfl'
-      ? await tx.select({ gameId, week }).from(sourceGames).where(isNotNull(week))
-      : [];
+  const wanted = new Set(slots.map(({ slot }) => slot));
+  const day = sql`substr(${gameId}, length('nfl-') + 1, length('YYYY-MM-DD'))`;
+  const daysOfWeeks = tx.select({ day }).from(sourceGames).where(among(week, wanted));
+  return tx
+    .select({ gameId, week })
+    .from(sourceGames)
+    .where(and(isNotNull(week), or(among(day, wanted), inArray(day, daysOfWeeks))));
+}
+
+/** It covers these slots, and every team that plays on their days. */
+export async function readCalendar(write: Write, covered: readonly TeamSlot[]): Promise<Calendar> {
+  const rows = write.sport === 'nfl' ? await readWeeks(write, covered) : [];
   const twins = new Map<string, string>();
   for (const row of rows) {
     const { day, teamIds } = gameInId(row.gameId);

@@ -16,6 +16,13 @@ type Appearance = typeof appearances.$inferInsert;
 /** What each kind of file says of one player in one game. */
 type Said = Partial<Record<SetKind, Entry>> & { teamId: string };
 
+type BoxGame = Pick<Game, 'id' | 'ending' | 'fullBox'>;
+
+interface Box {
+  game: BoxGame;
+  sets: StoredSet[];
+}
+
 const FULL_BOX: Record<Sport, SetKind[]> = { nfl: ['stats', 'snaps'], nba: ['stats'] };
 
 const ZEROS: Stats = {
@@ -30,12 +37,12 @@ const ZEROS: Stats = {
 };
 
 /** `covered` says that a publisher's stat file has this game, so that snaps alone mean zeros. */
-function appearance(gameId: string, player: Player, said: Said, covered: boolean): Appearance[] {
+function appearance(gameId: string, player: Player, said: Said, covered: boolean) {
   const { teamId, typed, stats, snaps } = said;
   const played = typed?.played ?? stats?.played ?? snaps?.played;
-  if (played === undefined) return [];
+  if (played === undefined) return undefined;
   const publishedStats = stats?.stats ?? (covered && snaps?.played ? ZEROS : {});
-  const row = {
+  return {
     playerId: player.id,
     gameId,
     teamId,
@@ -45,10 +52,9 @@ function appearance(gameId: string, player: Player, said: Said, covered: boolean
     usage: played ? (typed?.usage ?? stats?.usage ?? snaps?.usage) : null,
     ...(played && (typed ? overlay(publishedStats, typed.stats) : publishedStats)),
   };
-  return [row];
 }
 
-function boxScore(gameId: string, sets: readonly StoredSet[], reading: SetReading): Appearance[] {
+function saidByPlayer(sets: readonly StoredSet[], reading: SetReading): Map<Player, Said> {
   const byPlayer = new Map<Player, Said>();
   for (const set of BOX_KINDS.flatMap((kind) => sets.filter((own) => own.kind === kind))) {
     for (const [player, entry] of reading.match(set)) {
@@ -57,23 +63,33 @@ function boxScore(gameId: string, sets: readonly StoredSet[], reading: SetReadin
       said.teamId = set.teamId;
     }
   }
-  const covered = sets.some(({ kind }) => kind === 'stats');
-  return [...byPlayer].flatMap(([player, said]) => appearance(gameId, player, said, covered));
+  return byPlayer;
 }
 
-function isFull({ sport }: Game, sets: readonly StoredSet[]): boolean {
+function* appearancesIn(boxes: readonly Box[], reading: SetReading): Generator<Appearance> {
+  for (const { game, sets } of boxes) {
+    const covered = sets.some(({ kind }) => kind === 'stats');
+    for (const [player, said] of saidByPlayer(sets, reading)) {
+      const row = appearance(game.id, player, said, covered);
+      if (row) yield row;
+    }
+  }
+}
+
+function isFull(sport: Sport, { sets }: Box): boolean {
   return FULL_BOX[sport].every((kind) => sets.filter((set) => set.kind === kind).length === 2);
 }
 
 /** Should a team have two games on one day, its rows belong to the one that was played. */
-function likeliestFirst(a: Game, b: Game): number {
-  const rank = ({ ending }: Game) => ['final', null, 'postponed'].indexOf(ending);
+function likeliestFirst(a: BoxGame, b: BoxGame): number {
+  const rank = ({ ending }: BoxGame) => ['final', null, 'postponed'].indexOf(ending);
   return rank(a) - rank(b) || compareKeys(a.id, b.id);
 }
 
 async function readGamesOn({ tx, sport }: Derivation, days: ReadonlySet<string>) {
+  const { id, day, homeId, awayId, ending, fullBox } = games;
   const found = await tx
-    .select()
+    .select({ id, day, homeId, awayId, ending, fullBox })
     .from(games)
     .where(and(eq(games.sport, sport), among(games.day, days)));
   const sides = found
@@ -86,7 +102,7 @@ async function readGamesOn({ tx, sport }: Derivation, days: ReadonlySet<string>)
 /** Writes again the appearances in these teams' games, and whether each box score is full. */
 export async function deriveBoxes(derivation: Derivation, slots: readonly TeamSlot[]) {
   if (!slots.length) return;
-  const { tx, calendar } = derivation;
+  const { tx, sport, calendar } = derivation;
   const teamDays = calendar.days(slots);
   const gamesOf = await readGamesOn(derivation, new Set(teamDays.map(({ slot }) => slot)));
   const touched = [...new Set(teamDays.flatMap(gamesOf))];
@@ -95,21 +111,15 @@ export async function deriveBoxes(derivation: Derivation, slots: readonly TeamSl
     ...touched.flatMap(bothTeams),
   ]);
 
-  const flipped: string[] = [];
-  const rows = touched.flatMap((game) => {
+  const boxes = touched.map((game) => {
     const sides = bothTeams(game).filter((side) => gamesOf(side)[0] === game);
-    const sets = sides.flatMap((side) => reading.at(side));
-    if (isFull(game, sets) !== game.fullBox) flipped.push(game.id);
-    return boxScore(game.id, sets, reading);
+    return { game, sets: sides.flatMap((side) => reading.at(side)) };
   });
+  const idsOf = (own: readonly Box[]) => own.map(({ game }) => game.id);
 
-  await tx.delete(appearances).where(
-    among(
-      appearances.gameId,
-      touched.map(({ id }) => id),
-    ),
-  );
-  await copyRows(tx, appearances, rows);
+  await tx.delete(appearances).where(among(appearances.gameId, idsOf(boxes)));
+  await copyRows(tx, appearances, appearancesIn(boxes, reading));
+  const flipped = idsOf(boxes.filter((box) => isFull(sport, box) !== box.game.fullBox));
   if (flipped.length) {
     await tx
       .update(games)

@@ -1,5 +1,5 @@
 import { firstOfEach, groupBy } from '@overline/core/collections';
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, between, eq, ne, or } from 'drizzle-orm';
 import { sourceGames } from '../../database/schema/loads.ts';
 import { oddsBoards, oddsNames } from '../../database/schema/odds.ts';
 import { idsAround, meantGame } from '../matching/quoted-game.ts';
@@ -12,25 +12,29 @@ import type { Write } from './write.ts';
 /** From the id that an odds file gives a game to the id of the game that it means. */
 export type Meant = ReadonlyMap<string, string>;
 
-async function readMeant({ tx, sport }: Write, touched: ReadonlySet<string>): Promise<Meant> {
-  if (!touched.size) return new Map();
-  const rowsAround = (ids: string[], compare: typeof eq) => {
-    const near = among(
-      sourceGames.gameId,
-      ids.flatMap((id) => idsAround(sport, id)),
-    );
-    return tx
-      .select()
-      .from(sourceGames)
-      .where(and(near, compare(sourceGames.source, 'odds')));
-  };
-  const quoted = await rowsAround([...touched], eq);
-  const others = quoted.length
-    ? await rowsAround(
-        quoted.map(({ gameId }) => gameId),
-        ne,
-      )
-    : [];
+/** What odds files say of these games, or of the same teams on the days around them. */
+async function readQuoted({ tx, sport }: Write, touched: ReadonlySet<string>) {
+  // Ids sort by day, so the first and the last bound them all.
+  const ids = [...touched].sort();
+  const edges = [...ids.slice(0, 1), ...ids.slice(-1)].flatMap((id) => idsAround(sport, id));
+  const [first, last] = [edges[0], edges.at(-1)];
+  if (!first || !last) return [];
+  const rows = await tx
+    .select()
+    .from(sourceGames)
+    .where(and(between(sourceGames.gameId, first, last), eq(sourceGames.source, 'odds')));
+  return rows.filter(({ gameId }) => idsAround(sport, gameId).some((id) => touched.has(id)));
+}
+
+async function readMeant(write: Write, touched: ReadonlySet<string>): Promise<Meant> {
+  const { tx, sport } = write;
+  const quoted = await readQuoted(write, touched);
+  if (!quoted.length) return new Map();
+  const near = quoted.flatMap(({ gameId }) => idsAround(sport, gameId));
+  const others = await tx
+    .select()
+    .from(sourceGames)
+    .where(and(among(sourceGames.gameId, near), ne(sourceGames.source, 'odds')));
   const byGame = groupBy(others, ({ gameId }) => gameId);
   return new Map(
     quoted.map((row) => {

@@ -25,17 +25,18 @@ export async function writeRecords(write: Write, records: Records, known: KnownP
     records.sets.length || records.boards.length ? { ...write, tally: emptyTally() } : write;
   const sources = await storeGames(aside, records.games);
   const players = await storePlayers(aside, records, known);
+  const doubted = await setsLookingUp(write, players.lookups);
   const written = await storeSets(write, records.sets);
   const { boards, phantoms, gameIds } = await placeBoards(write, records.boards, sources.changed);
 
   const games = await deriveGames(write, gameIds, phantoms);
-  const sets = [...written, ...(await setsLookingUp(write, players.lookups))];
+  const sets = [...written, ...doubted];
   const rescheduled = sources.rescheduled.flatMap(({ facts }) => bothTeams(facts));
   const boxSlots = [...sets.filter(isBox), ...rescheduled, ...games.turned.flatMap(bothTeams)];
   const listingSlots = [...sets.filter((set) => !isBox(set)), ...rescheduled];
   const hasRows = boxSlots.length + listingSlots.length > 0;
   if (hasRows) {
-    const calendar = await readCalendar(write);
+    const calendar = await readCalendar(write, [...boxSlots, ...listingSlots]);
     const derivation = { ...write, directory: players.directory, calendar, written };
     await deriveBoxes(derivation, boxSlots);
     await deriveListings(derivation, listingSlots);
