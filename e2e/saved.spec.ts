@@ -48,7 +48,7 @@ test('acceptance 2: a free user’s second pick opens the Paywall and is not sav
   await expectAccessible(page);
   expect(await savedNames(api, user)).toEqual([first.name]);
 
-  await card(page, first.name).filter({ hasText: 'holds your free place' }).click();
+  await card(page, first.name).filter({ hasText: 'takes your free spot' }).click();
   await expect(page.getByText('1 of 1 free pick used')).toBeVisible();
   await expectAccessible(page);
   await tab(page, 'Football').click();
@@ -211,6 +211,6 @@ test('changes made offline survive a restart and replay in order', async ({
   await page.unroute(saving);
 
   await expect(alert(page, `Not saved: ${football.name}`)).toBeVisible({ timeout: 30_000 });
-  await expect(card(page, other.name)).toContainText('holds your free place');
+  await expect(card(page, other.name)).toContainText('takes your free spot');
   expect(await savedNames(api, user)).toEqual([third.name, second.name, other.name]);
 });

@@ -19,6 +19,10 @@ import { Text } from '../ui/text';
 const CONTROLS = 78;
 /** A spaced capital's usual width, in font sizes. */
 const LETTER = 0.57;
+/** Usual widths in points, which tell whether the team's name leaves the badge on its line. */
+const CAPTION_LETTER = 4.9;
+const BADGE = 52;
+const DISC = 50;
 
 function nameSize(name: string, room: number) {
   const fontSize = clamp(room / (name.length * LETTER), { least: 15, most: TYPE.banner.fontSize });
@@ -41,7 +45,7 @@ function useNextGame(game: GameRef | null, teamId: string | null) {
   if (!game) return null;
   const state = shownState(game.state, Date.parse(game.startAt), now);
   const when = state === 'scheduled' ? format.gameTime(game) : t(`gameStates.${state}`);
-  return format.dotted(format.matchup(game, teamId), when);
+  return `${format.matchup(game, teamId)} ${when}`;
 }
 
 export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: Props) {
@@ -51,7 +55,9 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
   const { name, teamId, position, status } = player;
   const team = teamId ? teamById(teamId) : undefined;
   const game = useNextGame(nextGame, teamId);
-  const disc = narrow ? 42 : 50;
+  const room = width - CONTROLS - (narrow ? 0 : DISC);
+  const standing = (club = t('player.noTeam')) => format.dotted(position, club, game);
+  const spelledOut = standing(team?.label).length * CAPTION_LETTER + BADGE <= room;
   const star = (
     <IconButton
       icon={favorite ? 'star' : 'star-outline'}
@@ -64,24 +70,20 @@ export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: P
   return (
     <TeamHeader color={team?.color} right={star}>
       <Row gap={10}>
-        <Disc teamId={teamId} name={name} size={disc} ringed />
+        {!narrow && <Disc teamId={teamId} name={name} size={DISC} ringed />}
         <View style={styles.words}>
           <Text
             variant="banner"
             role="heading"
             aria-level={1}
-            style={nameSize(name, width - CONTROLS - disc)}
+            style={nameSize(name, room)}
             {...onTeam}
           >
             {name}
           </Text>
           <View style={styles.standing}>
             <Text variant="caption" {...onTeam}>
-              {format.dotted(
-                position,
-                team?.[narrow ? 'abbr' : 'label'] ?? t('player.noTeam'),
-                game,
-              )}
+              {standing(spelledOut ? team?.label : team?.abbr)}
             </Text>
             {team && <StatusBadge status={status} onTeam />}
           </View>

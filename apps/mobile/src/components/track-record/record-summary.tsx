@@ -22,7 +22,7 @@ export function RecordSummary({ record }: { record: PickRecord }) {
           { value: format.record(record.hits, record.misses), label: t('common.record') },
           {
             value: format.percent(recordShare(record)),
-            label: t('record.hit'),
+            label: t('common.hitRate'),
             color: recordColor(record),
           },
           { value: format.percent(record.breakEven), label: t('common.breakEven') },

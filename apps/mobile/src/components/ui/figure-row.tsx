@@ -21,11 +21,13 @@ export interface Figure {
   onPress?: () => void;
 }
 
+/** In a narrower column, long spaced labels would touch the dividers. */
+const ROOM_FOR_SPACING = 360;
 const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 function Cell({ value, label, color, quiet, icon, onPress }: Figure) {
   const styles = useStyles();
-  const { narrow } = useColumn();
+  const tight = useColumn().width < ROOM_FOR_SPACING;
   const Box = onPress ? Touchable : View;
   return (
     <Box accessible style={styles.cell} {...(onPress && { onPress })}>
@@ -41,7 +43,7 @@ function Cell({ value, label, color, quiet, icon, onPress }: Figure) {
         <Text
           variant="label"
           color="muted"
-          style={[styles.label, narrow && styles.tight]}
+          style={[styles.label, tight && styles.tight]}
           {...fitted}
         >
           {label}

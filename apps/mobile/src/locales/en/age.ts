@@ -1,5 +1,5 @@
 export const age = {
-  tagline: 'Football and basketball props, with the numbers behind them.',
+  tagline: 'The numbers behind football and basketball props.',
   title: 'What year were you born?',
   why: 'You must be 18 or older. We don’t keep the year.',
   birthYear: 'Birth year',
@@ -11,5 +11,5 @@ export const age = {
   notYet: 'Not yet',
   changeYear: 'Change the year',
   blockedTitle: 'Overline is for adults',
-  blocked: 'You must be 18 or older to use it. We’ll be here when you are.',
+  blocked: 'You must be 18 or older to use it.',
 } as const;

@@ -9,8 +9,8 @@ export const plans = {
     favorites_limit: 'The free plan holds %{limit} favorites.',
   },
   holders: {
-    one: 'This holds your free place. Remove it to make room.',
-    other: 'These hold your free places. Remove some to make room.',
+    one: 'This takes your free spot. Remove it to make room.',
+    other: 'These take your free spots. Remove some to make room.',
   },
   andMore: '%{names} and %{more} more',
   benefits: {

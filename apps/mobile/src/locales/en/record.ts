@@ -4,7 +4,6 @@ export const record = {
   periods: { week: '7 days', month: '30 days', season: 'Season' },
   breakdown: 'Breakdown',
   breakdowns: { day: 'By day', market: 'By market' },
-  hit: 'Hit',
   verdicts: {
     above: 'Our picks hit more often than their odds needed to break even.',
     level: 'Our picks hit about as often as their odds needed to break even.',

@@ -2,7 +2,7 @@ import type { age as english } from '../en/age';
 import type { Translation } from '../types';
 
 export const age: Translation<typeof english> = {
-  tagline: 'Props de fútbol americano y baloncesto, con sus números a la vista.',
+  tagline: 'Los números detrás de cada prop de fútbol americano y baloncesto.',
   title: '¿En qué año naciste?',
   why: 'Debes tener 18 años o más. No guardamos el año.',
   birthYear: 'Año de nacimiento',
@@ -14,5 +14,5 @@ export const age: Translation<typeof english> = {
   notYet: 'Todavía no',
   changeYear: 'Cambiar el año',
   blockedTitle: 'Overline es para adultos',
-  blocked: 'Debes tener 18 años o más para usar la app. Aquí estaremos cuando los cumplas.',
+  blocked: 'Debes tener 18 años o más para usar la app.',
 };

@@ -16,7 +16,7 @@ export const chart: Translation<typeof english> = {
   average: 'Promedio %{value}',
   median: 'Mediana %{value}',
   pushes: { one: '%{count} empate', other: '%{count} empates' },
-  covers: 'Cubre con una diferencia mayor a %{margin}',
+  covers: 'Cubre por encima de %{margin}',
   empty: {
     filtered: 'Ningún partido cumple estos filtros.',
     notLoaded: 'Esta estadística no está disponible en estos partidos.',

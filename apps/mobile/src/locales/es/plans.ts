@@ -12,8 +12,8 @@ export const plans: Translation<typeof english> = {
     favorites_limit: 'El plan gratis admite %{limit} favoritos.',
   },
   holders: {
-    one: 'Ocupa tu lugar gratis. Quítala para hacer espacio.',
-    other: 'Ocupan tus lugares gratis. Toca para hacer espacio.',
+    one: 'Ocupa tu cupo gratis. Quítala para liberarlo.',
+    other: 'Ocupan tu cupo gratis. Toca para liberarlo.',
   },
   andMore: '%{names} y %{more} más',
   benefits: {

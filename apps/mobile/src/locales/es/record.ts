@@ -7,10 +7,9 @@ export const record: Translation<typeof english> = {
   periods: { week: '7 días', month: '30 días', season: 'Temporada' },
   breakdown: 'Desglose',
   breakdowns: { day: 'Por día', market: 'Por mercado' },
-  hit: 'Acierto',
   verdicts: {
     above: 'Nuestras selecciones acertaron más de lo que sus cuotas exigían para no perder.',
-    level: 'Nuestras selecciones acertaron casi lo justo que sus cuotas exigían para no perder.',
+    level: 'Nuestras selecciones acertaron casi lo mismo que sus cuotas exigían para no perder.',
     below: 'Nuestras selecciones acertaron menos de lo que sus cuotas exigían para no perder.',
   },
   luck: 'Con esta cantidad de selecciones, esa diferencia puede ser solo suerte.',
