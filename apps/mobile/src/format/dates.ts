@@ -1,4 +1,5 @@
 import type { Language } from '@overline/core/api/accounts';
+import { remember } from '@overline/core/collections';
 import { daysBetween, easternClock, easternDay, easternMoment } from '@overline/core/time';
 import 'dayjs/locale/es';
 import type { Translate } from '../locales/translate';
@@ -16,7 +17,10 @@ export function dateFormats(t: Translate, language: Language, today: string) {
     easternClock(millis(moment))
       .locale(language)
       .format(t(`datePatterns.${pattern}`));
-  const writeDay = (day: string, pattern: Pattern) => write(easternMoment(day, '12:00'), pattern);
+  // A chart writes the same hundred days again at each change of filter.
+  const days = new Map<string, string>();
+  const writeDay = (day: string, pattern: Pattern) =>
+    remember(days, `${pattern} ${day}`, () => write(easternMoment(day, '12:00'), pattern));
 
   const time = (moment: Moment) => `${write(moment, 'time')} ET`;
   const weekday = (day: string) => writeDay(day, 'weekday').replace('.', '');

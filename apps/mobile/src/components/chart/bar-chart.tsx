@@ -1,37 +1,36 @@
-import { valuesOf } from '@overline/core/chart/model';
+import { valuesOf, type ChartSample } from '@overline/core/chart/model';
 import { threshold } from '@overline/core/samples/hit-rate';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { useChart, type Chart } from '../../hooks/chart/use-chart';
-import { useChartWords } from '../../hooks/chart/use-chart-words';
+import { useChartParts, useSample } from '../../hooks/chart/use-chart';
 import { useLineMover } from '../../hooks/chart/use-line-mover';
 import { useSteady } from '../../hooks/chart/use-steady';
 import { useColumn } from '../../hooks/use-column';
 import { BarTargets } from './bar-targets';
 import { GameDetail } from './game-detail';
-import { columnsFor, heightOf, rangeOf } from './geometry';
+import { columnsFor, rangeOf } from './geometry';
 import { LineHandle } from './line-handle';
 import { NoBars } from './no-bars';
 import { Plot } from './plot';
 
 /** The columns and scale stay the same objects while the line moves within them. */
-function useLayout({ sample: { bars, market, home }, terms }: Chart) {
-  const { width } = useColumn();
-  const columns = useSteady(columnsFor(bars.length, width));
-  const mark = threshold(market, terms.line);
-  const range = rangeOf([...valuesOf(bars), threshold(market, home.line)], mark);
-  const scale = useSteady({ ...range, floor: columns.floor });
-  return { columns, scale, lineY: heightOf(scale, mark) };
+function useLayout({ bars }: ChartSample) {
+  const columns = useSteady(columnsFor(bars.length, useColumn().width));
+  const range = useChartParts(({ sample, terms: { market, line } }) =>
+    rangeOf(
+      [...valuesOf(sample.bars), threshold(market, sample.home.line)],
+      threshold(market, line),
+    ),
+  );
+  return { columns, scale: useSteady({ ...range, floor: columns.floor }) };
 }
 
 /** The bars with their line, and the game behind the bar that was tapped. */
 export function BarChart() {
-  const { words } = useChartWords();
-  const chart = useChart();
-  const { sample, terms, choose } = chart;
+  const sample = useSample();
   const { bars, market } = sample;
-  const { columns, scale, lineY } = useLayout(chart);
-  const { moveTo } = useLineMover(market, terms.line, choose);
+  const { columns, scale } = useLayout(sample);
+  const { moveTo } = useLineMover();
   const drag = useCallback((value: number) => moveTo(threshold(market, value)), [moveTo, market]);
 
   const [openId, setOpenId] = useState<string>();
@@ -49,16 +48,9 @@ export function BarChart() {
   return (
     <>
       <View>
-        <Plot {...{ sample, terms, columns, scale, lineY, opened }} />
+        <Plot {...{ sample, columns, scale, opened }} />
         <BarTargets onPress={toggle} />
-        <LineHandle
-          y={lineY}
-          scale={scale}
-          label={words.line(market, terms.line)}
-          fixed={market === 'moneyline'}
-          onDrag={drag}
-          onTap={toggleAt}
-        />
+        <LineHandle scale={scale} fixed={market === 'moneyline'} onDrag={drag} onTap={toggleAt} />
       </View>
       {opened >= 0 && <GameDetail sample={sample} place={opened} onOpen={setOpenId} />}
     </>

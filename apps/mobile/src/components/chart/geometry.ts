@@ -43,7 +43,7 @@ export function columnsFor(count: number, width: number): Columns {
   };
 }
 
-const tidy = (length: number) => Math.round(length * 100) / 100;
+export const tidy = (length: number) => Math.round(length * 100) / 100;
 
 export function middleOf({ left, slot }: Columns, place: number): number {
   return tidy(left + slot * (place + 0.5));

@@ -2,7 +2,7 @@ import { MARKETS } from '@overline/core/markets';
 import { hitShare, threshold } from '@overline/core/samples/hit-rate';
 import { StyleSheet, View } from 'react-native';
 import { FONT_SCALE } from '../../constants/typography';
-import { useChart, useChartParts, useChoose } from '../../hooks/chart/use-chart';
+import { useChartParts, useChoose, useTerms } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
@@ -37,7 +37,7 @@ function Rate() {
 /** What is claimed, in a market with only one side. */
 function Claim() {
   const format = useFormat();
-  const { terms } = useChart();
+  const terms = useTerms();
   return (
     <Text variant="terms" {...fitted}>
       {terms.market === 'spread' ? format.pick(terms) : format.terms(terms)}

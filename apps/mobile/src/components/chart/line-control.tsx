@@ -1,9 +1,9 @@
 import { LINE_STEP, lineLimits } from '@overline/core/chart/lines';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
-import { useChart, useChartParts, useChoose } from '../../hooks/chart/use-chart';
+import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useLineMover } from '../../hooks/chart/use-line-mover';
 import { makeStyles } from '../../hooks/use-theme';
@@ -16,14 +16,12 @@ import { Touchable } from '../ui/touchable';
 import { LineField } from './line-field';
 import { LineSlider } from './line-slider';
 
-interface StepProps {
-  way: 'lower' | 'raise';
-  disabled: boolean;
-  moveBy: (change: number) => void;
-}
-
-const Step = memo(function Step({ way, disabled, moveBy }: StepProps) {
+function Step({ way }: { way: 'lower' | 'raise' }) {
   const { t } = useChartWords();
+  const { moveBy } = useLineMover();
+  const disabled = useChartParts(({ terms: { market, line } }) =>
+    way === 'raise' ? line >= lineLimits(market).most : line <= lineLimits(market).least,
+  );
   return (
     <IconButton
       icon={way === 'raise' ? 'add' : 'remove'}
@@ -34,12 +32,12 @@ const Step = memo(function Step({ way, disabled, moveBy }: StepProps) {
       style={useStyles().step}
     />
   );
-});
+}
 
 const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 /** Names the line that the chart began with, and leads back to it. */
-const HomeLine = memo(function HomeLine() {
+function HomeLine() {
   const styles = useStyles();
   const { t, words } = useChartWords();
   const choose = useChoose();
@@ -66,37 +64,30 @@ const HomeLine = memo(function HomeLine() {
       </Text>
     </Touchable>
   );
-});
+}
 
 /** Step buttons, a field and a slider for the line. A moneyline has no line to move. */
 export function LineControl() {
   const styles = useStyles();
   const { t, words } = useChartWords();
-  const { terms, choose } = useChart();
-  const { market, line } = terms;
-  const { moveTo, moveBy } = useLineMover(market, line, choose);
+  const market = useChartParts(({ terms }) => terms.market);
   // The complaint lasts until the line moves.
   const [refusedAt, setRefusedAt] = useState<number | null>(null);
-  if (refusedAt !== null && refusedAt !== line) setRefusedAt(null);
+  const refused = useChartParts(({ terms }) => terms.line === refusedAt);
+  if (refusedAt !== null && !refused) setRefusedAt(null);
   if (market === 'moneyline') return null;
 
   const { least, most } = lineLimits(market);
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <Step way="lower" disabled={line <= least} moveBy={moveBy} />
-        <LineField
-          key={market}
-          market={market}
-          line={line}
-          onChange={(typed) => choose({ line: typed })}
-          onRefuse={setRefusedAt}
-        />
-        <Step way="raise" disabled={line >= most} moveBy={moveBy} />
-        <LineSlider onChange={moveTo} />
+        <Step way="lower" />
+        <LineField key={market} onRefuse={setRefusedAt} />
+        <Step way="raise" />
+        <LineSlider />
         <HomeLine />
       </View>
-      {refusedAt !== null && (
+      {refused && (
         <AlertText
           text={t('chart.badLine', {
             least: words.line(market, least),

@@ -1,9 +1,9 @@
 import { parseLine } from '@overline/core/chart/lines';
-import type { Market } from '@overline/core/markets';
 import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { TOUCH } from '../../constants/layout';
 import { FONTS } from '../../constants/typography';
+import { useChoose, useTerms } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { makeStyles, useTheme } from '../../hooks/use-theme';
 
@@ -15,9 +15,6 @@ const SIGNED_KEYPAD = Platform.select({
 } as const);
 
 interface Props {
-  market: Market;
-  line: number;
-  onChange: (line: number) => void;
   /** Told the line that was kept where the text cannot be one, and otherwise null. */
   onRefuse: (kept: number | null) => void;
 }
@@ -30,10 +27,12 @@ interface Draft {
 }
 
 /** The chart follows each key. Text that is no line puts the line back where it was. */
-export function LineField({ market, line, onChange, onRefuse }: Props) {
+export function LineField({ onRefuse }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t, words } = useChartWords();
+  const { market, line } = useTerms();
+  const choose = useChoose();
   const [typed, setTyped] = useState<Draft>();
   // Any other control that moves the line ends the typing.
   const draft = typed?.line === line ? typed : undefined;
@@ -42,7 +41,7 @@ export function LineField({ market, line, onChange, onRefuse }: Props) {
     const from = draft?.from ?? line;
     const parsed = parseLine(market, text);
     setTyped({ text, from, line: parsed ?? from });
-    onChange(parsed ?? from);
+    choose({ line: parsed ?? from });
     // An empty field, or a lone sign, is on its way to a line.
     onRefuse((parsed ?? parseLine(market, `${text}0`)) === null ? from : null);
   }

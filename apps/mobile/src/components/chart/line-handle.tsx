@@ -1,11 +1,14 @@
+import { threshold } from '@overline/core/samples/hit-rate';
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, TOUCH } from '../../constants/layout';
+import { useTerms } from '../../hooks/chart/use-chart';
+import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { makeStyles } from '../../hooks/use-theme';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { GUTTER, valueAt, type Scale } from './geometry';
+import { GUTTER, heightOf, valueAt, type Scale } from './geometry';
 
 /** Only a touch this close to the line takes hold of it. Any other scrolls the page. */
 const BAND = 20;
@@ -67,8 +70,8 @@ const ARROWS = (
   </>
 );
 
-interface Props extends Place {
-  label: string;
+interface Props {
+  scale: Scale;
   fixed: boolean;
   onDrag: (value: number) => void;
   /** A tap on the line is meant for the bar behind it. */
@@ -76,14 +79,17 @@ interface Props extends Place {
 }
 
 /** The pill at the line's end. Screen readers move the line with the controls under the chart. */
-export function LineHandle({ y, scale, label, fixed, onDrag, onTap }: Props) {
+export function LineHandle({ scale, fixed, onDrag, onTap }: Props) {
   const styles = useStyles();
+  const { words } = useChartWords();
+  const { market, line } = useTerms();
+  const y = heightOf(scale, threshold(market, line));
   const drag = useDrag({ y, scale }, onDrag);
   return (
     <View aria-hidden style={[styles.rail, { transform: [{ translateY: y - TOUCH / 2 }] }]}>
       <View testID="line-handle" style={styles.pill}>
         <Text variant="control" color="page" align="center" allowFontScaling={false}>
-          {label}
+          {words.line(market, line)}
         </Text>
       </View>
       {!fixed && (

@@ -1,23 +1,20 @@
 import { clamp, LINE_STEP } from '@overline/core/chart/lines';
 import Slider from '@react-native-community/slider';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE, TOUCH } from '../../constants/layout';
 import { useSettledChart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
+import { useLineMover } from '../../hooks/chart/use-line-mover';
 import { useTheme } from '../../hooks/use-theme';
 
-interface Props {
-  onChange: (line: number) => void;
-}
-
 /** Follows the line once that rests, since a value handed back during a slide makes the thumb jitter. */
-export const LineSlider = memo(function LineSlider({ onChange }: Props) {
+export function LineSlider() {
   const { t, words } = useChartWords();
   const {
     sample: { span },
     terms: { market, line },
   } = useSettledChart();
+  const { moveTo } = useLineMover();
   const text = words.line(market, line);
   const { colors } = useTheme();
   // Notches count from 1: phones take only whole accessibility values, and the slider reads 0 as none.
@@ -34,7 +31,7 @@ export const LineSlider = memo(function LineSlider({ onChange }: Props) {
       maximumValue={notchOf(span.most)}
       step={1}
       value={notchOf(line)}
-      onValueChange={(notch) => onChange(span.least + (notch - 1) * LINE_STEP)}
+      onValueChange={(notch) => moveTo(span.least + (notch - 1) * LINE_STEP)}
       tapToSeek
       minimumTrackTintColor={colors.text}
       maximumTrackTintColor={colors.rule}
@@ -42,7 +39,7 @@ export const LineSlider = memo(function LineSlider({ onChange }: Props) {
       style={styles.slider}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   slider: { flex: 1, minWidth: 0, height: TOUCH, marginLeft: SPACE.xs },

@@ -4,7 +4,7 @@ import { shortName } from '@overline/core/names';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
-import { useChart, type SampleProps } from '../../hooks/chart/use-chart';
+import { useChoose, useSample, type SampleProps } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useT } from '../../hooks/use-t';
 import { makeStyles } from '../../hooks/use-theme';
@@ -105,7 +105,8 @@ function TeammateRow({ mate, ...props }: SampleProps & { mate: Teammate }) {
 
 /** Filters by how much he played, and beside whom. It closes on a choice, to show the chart. */
 export function LineupSheet({ onClose }: { onClose: () => void }) {
-  const { sample, choose } = useChart();
+  const sample = useSample();
+  const choose = useChoose();
   const t = useT();
   const { sport, teammates } = sample.subject;
   const chooseAndClose = (filters: ChartFilters) => {

@@ -1,7 +1,7 @@
 import { filteredGames, NO_FILTERS } from '@overline/core/chart/filters';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useChart } from '../../hooks/chart/use-chart';
+import { useChoose, useSample } from '../../hooks/chart/use-chart';
 import { useT } from '../../hooks/use-t';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -12,7 +12,8 @@ import { CHART_HEIGHT } from './geometry';
 /** Holds the chart's place, and says why it is empty. */
 export function NoBars() {
   const t = useT();
-  const { sample, choose } = useChart();
+  const sample = useSample();
+  const choose = useChoose();
   const { subject, market } = sample;
   const filteredOut = filteredGames(subject, market, {}).length > 0;
   const lacking = subject.log.length ? 'notLoaded' : 'noneYet';

@@ -5,13 +5,15 @@ import { OfferedLines } from './offered-lines';
 
 /** All that books offer in the chart's market. */
 export function OddsSections() {
-  const chart = useSettledChart();
-  const { offer, market } = chart.sample;
-  if (!offer || !chart.nearest) return null;
+  const { sample, terms, nearest, choose } = useSettledChart();
+  const { offer, market } = sample;
+  if (!offer || !nearest) return null;
+  const { line, side } = nearest;
+  const chosen = line === terms.line && side === terms.side ? nearest : undefined;
   return (
     <>
-      {market !== 'moneyline' && <OfferedLines chart={chart} offer={offer} />}
-      <BookPrices offer={offer} shown={chart.nearest} />
+      {market !== 'moneyline' && <OfferedLines {...{ sample, choose, offer, side, chosen }} />}
+      <BookPrices offer={offer} shown={nearest} />
       <LineMovement offer={offer} />
     </>
   );

@@ -6,7 +6,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
-import type { Chart, SampleProps } from '../../hooks/chart/use-chart';
+import type { SampleProps } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { makeStyles } from '../../hooks/use-theme';
 import { Button } from '../ui/button';
@@ -72,12 +72,23 @@ function folded(lines: readonly OfferedLine[], homeLine: number): OfferedLine[] 
   return lines.slice(first, first + FOLDED_LINES);
 }
 
+interface Props extends SampleProps {
+  offer: Offer;
+  side: OfferedLine['side'];
+  /** The one that the chart stands on, if any. */
+  chosen: OfferedLine | undefined;
+}
+
 /** Each line that books offer on the side, with its hit rate in the charted games and its best price. */
-export function OfferedLines({ chart, offer }: { chart: Chart; offer: Offer }) {
+export const OfferedLines = memo(function OfferedLines({
+  sample,
+  choose,
+  offer,
+  side,
+  chosen,
+}: Props) {
   const { t, format } = useChartWords();
-  const { sample, terms, nearest, choose } = chart;
   const [unfolded, setUnfolded] = useState(false);
-  const { side } = nearest ?? terms;
   const lines = offer.lines.filter((offered) => offered.side === side);
   const note = format.dotted(
     side !== 'yes' && t(`sides.${side}`),
@@ -92,7 +103,7 @@ export function OfferedLines({ chart, offer }: { chart: Chart; offer: Offer }) {
             sample={sample}
             choose={choose}
             offered={offered}
-            selected={offered.line === terms.line && side === terms.side}
+            selected={offered === chosen}
           />
         ))}
       </View>
@@ -106,7 +117,7 @@ export function OfferedLines({ chart, offer }: { chart: Chart; offer: Offer }) {
       )}
     </Section>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   row: {

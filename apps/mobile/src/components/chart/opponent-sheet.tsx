@@ -2,7 +2,7 @@ import { filteredGames } from '@overline/core/chart/filters';
 import { groupBy } from '@overline/core/collections';
 import { compareNames } from '@overline/core/names';
 import { TEAMS } from '@overline/core/teams/teams';
-import { useChart } from '../../hooks/chart/use-chart';
+import { useChoose, useSample } from '../../hooks/chart/use-chart';
 import { useT } from '../../hooks/use-t';
 import { Disc } from '../ui/disc';
 import { OptionSheet } from '../ui/option-sheet';
@@ -10,7 +10,8 @@ import { OptionSheet } from '../ui/option-sheet';
 /** The next opponent, then all who were met, each with its games under the other filters. */
 export function OpponentSheet({ onClose }: { onClose: () => void }) {
   const t = useT();
-  const { sample, choose } = useChart();
+  const sample = useSample();
+  const choose = useChoose();
   const { subject, market, filters, nextOpponent, window } = sample;
   const games = filteredGames(subject, market, { ...filters, opponent: undefined });
   const met = groupBy(games, ({ entry }) => entry.opponentId);

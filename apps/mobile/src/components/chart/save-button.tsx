@@ -4,7 +4,7 @@ import { teamById } from '@overline/core/teams/teams';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { useChart } from '../../hooks/chart/use-chart';
+import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import type { useSavePick } from '../../hooks/saved/use-save-pick';
 import { useColumn } from '../../hooks/use-column';
@@ -41,8 +41,10 @@ interface Props {
 export function SaveButton({ player, saving }: Props) {
   const { t, format, words } = useChartWords();
   const { narrow } = useColumn();
-  const { sample, terms, nearest, choose } = useChart();
-  const { game, teamId } = sample.subject;
+  const choose = useChoose();
+  const [{ game, teamId }, terms, nearest] = useChartParts(
+    (chart) => [chart.sample.subject, chart.terms, chart.nearest] as const,
+  );
   const team = !player && teamId ? teamById(teamId) : null;
   const owner = player ?? team;
   const price = nearest?.prices[0];

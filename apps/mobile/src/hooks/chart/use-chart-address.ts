@@ -1,9 +1,12 @@
 import { daySchema, idSchema, marketSchema, sideSchema } from '@overline/core/api/common';
-import { CHART_WINDOWS, type ChartChoice } from '@overline/core/chart/model';
+import { CHART_WINDOWS } from '@overline/core/chart/model';
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { z } from 'zod';
 import { useParams } from '../use-params';
+import type { ChartStore, Choice } from './chart-store';
+import { useSteady } from './use-steady';
+import { whenAtRest } from './when-at-rest';
 
 const PARAMS = {
   team: idSchema,
@@ -21,40 +24,28 @@ const PARAMS = {
 
 const WRITE_DELAY = 400;
 
-/** `team` chooses between a game's two charts. */
-export type Choice = ChartChoice & { team?: string };
-export type Choose = (changes: Choice) => void;
-
 interface OwnRoute {
   setParams(params: Record<string, string | undefined>): void;
 }
 
-/**
- * The chart's choices, which live in the address. Writing there renders the whole navigator, so
- * changes wait here until the user pauses.
- */
-export function useChartAddress(): [Choice, Choose] {
-  const address = useParams(PARAMS);
+/** The chart's choices as the address has them. */
+export function useChartAddress(): Choice {
+  return useSteady(useParams(PARAMS));
+}
+
+/** Writing to the address renders the whole navigator, so changes wait until the user pauses. */
+export function useAddressWriter(store: ChartStore): void {
   const route = useNavigation<OwnRoute>();
   const focused = useIsFocused();
-  const [unwritten, setUnwritten] = useState<Choice>();
-
   useEffect(() => {
     // A browser's Back would undo whatever was written from under another screen.
-    if (!unwritten || !focused) return undefined;
-    const timer = setTimeout(() => {
+    if (!focused) return undefined;
+    return whenAtRest(store, WRITE_DELAY, ({ unwritten }) => {
       const changes = Object.entries<string | number | undefined>({ ...unwritten });
+      if (!changes.length) return;
       route.setParams(
         Object.fromEntries(changes.map(([name, value]) => [name, value?.toString()])),
       );
-      setUnwritten((newest) => (newest === unwritten ? undefined : newest));
-    }, WRITE_DELAY);
-    return () => clearTimeout(timer);
-  }, [route, focused, unwritten]);
-
-  const choose = useCallback<Choose>(
-    (changes) => setUnwritten((held) => ({ ...held, ...changes })),
-    [],
-  );
-  return [{ ...address, ...unwritten }, choose];
+    });
+  }, [store, route, focused]);
 }

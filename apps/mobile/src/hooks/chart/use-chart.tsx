@@ -1,23 +1,21 @@
-import { chartModel, chartSample, type ChartModel } from '@overline/core/chart/model';
-import type { ChartSubject } from '@overline/core/chart/subject';
 import {
   createContext,
+  startTransition,
   use,
+  useEffect,
   useLayoutEffect,
-  useMemo,
   useState,
   type Context,
   type ReactNode,
 } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useDebounced } from '../use-debounced';
-import { useChartAddress, type Choose } from './use-chart-address';
+import { createChartStore, type Chart, type ChartStore, type Given } from './chart-store';
+import { useAddressWriter, useChartAddress } from './use-chart-address';
 import { useSteady } from './use-steady';
+import { whenAtRest } from './when-at-rest';
 
-export interface Chart extends ChartModel {
-  choose: Choose;
-}
+export type { Chart };
 
 /** For parts that have no use for the line. */
 export type SampleProps = Pick<Chart, 'sample' | 'choose'>;
@@ -25,31 +23,35 @@ export type SampleProps = Pick<Chart, 'sample' | 'choose'>;
 const SETTLE_DELAY = 90;
 
 // A store, since React searches the whole page for the readers of a context that has changed.
-const LiveChart = createContext<StoreApi<Chart> | null>(null);
+const LiveChart = createContext<ChartStore | null>(null);
+// A context, since its render yields to a touch and a store's cannot.
 const SettledChart = createContext<Chart | null>(null);
 
-interface Props {
-  /** A player, or a game's two teams. */
-  subjects: readonly [ChartSubject, ...ChartSubject[]];
+function useSettled(store: ChartStore): Chart {
+  const [settled, setSettled] = useState(store.getState);
+  useEffect(() => {
+    const settle = (chart: Chart) =>
+      setSettled((last) =>
+        last.sample === chart.sample && last.terms === chart.terms ? last : chart,
+      );
+    return whenAtRest(store, SETTLE_DELAY, (chart) => startTransition(() => settle(chart)));
+  }, [store]);
+  return settled;
+}
+
+interface Props extends Pick<Given, 'subjects'> {
   children: ReactNode;
 }
 
 /** Holds a chart's state, so that a change renders only the parts that read it. */
 export function ChartProvider({ subjects, children }: Props) {
-  const [{ team, side, line, ...others }, choose] = useChartAddress();
-  const subject = subjects.find(({ teamId }) => teamId === team) ?? subjects[0];
-  const sampleChoice = useSteady(others);
-  const sample = useMemo(() => chartSample(subject, sampleChoice), [subject, sampleChoice]);
-  const chart = useMemo(
-    () => ({ ...chartModel(sample, { side, line }), choose }),
-    [sample, side, line, choose],
-  );
-  const [live] = useState(() => createStore(() => chart));
-  useLayoutEffect(() => live.setState(chart, true), [live, chart]);
-  const settled = useDebounced(chart, SETTLE_DELAY);
+  const given = useSteady({ subjects: useSteady(subjects), address: useChartAddress() });
+  const [store] = useState(() => createChartStore(given));
+  useLayoutEffect(() => store.getState().follow(given), [store, given]);
+  useAddressWriter(store);
   return (
-    <LiveChart value={live}>
-      <SettledChart value={settled}>{children}</SettledChart>
+    <LiveChart value={store}>
+      <SettledChart value={useSettled(store)}>{children}</SettledChart>
     </LiveChart>
   );
 }
@@ -60,15 +62,20 @@ function useProvided<Value>(context: Context<Value | null>): Value {
   return value;
 }
 
-/** The chart as it is now, for what must follow a finger. */
-export const useChart = () => useStore(useProvided(LiveChart));
+/** For handlers, which read the chart when they run and need no render when it changes. */
+export const useChartStore = () => useProvided(LiveChart);
 
 /** Some of the chart as it is now. The caller rests for as long as these stay the same. */
 export function useChartParts<Parts>(select: (chart: Chart) => Parts): Parts {
-  return useStore(useProvided(LiveChart), useShallow(select));
+  return useStore(useChartStore(), useShallow(select));
 }
 
-export const useChoose = () => useChartParts(({ choose }) => choose);
+export const useSample = () => useStore(useChartStore(), ({ sample }) => sample);
 
-/** The chart once it has come to rest, for everything else. */
+/** Renders the caller at every step of the line, so it suits only the smallest parts. */
+export const useTerms = () => useStore(useChartStore(), ({ terms }) => terms);
+
+export const useChoose = () => useChartStore().getState().choose;
+
+/** The chart once it has come to rest, for whatever need not follow a finger. */
 export const useSettledChart = () => useProvided(SettledChart);

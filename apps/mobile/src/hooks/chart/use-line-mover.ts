@@ -1,27 +1,23 @@
 import { clamp, lineLimits, roundLine } from '@overline/core/chart/lines';
-import type { Market } from '@overline/core/markets';
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useLayoutEffect, useRef } from 'react';
-import type { Choose } from './use-chart-address';
+import { useMemo } from 'react';
+import type { ChartStore } from './chart-store';
+import { useChartStore } from './use-chart';
 
-/** Moves the line with a haptic tick. Both functions stay the same while it moves. */
-export function useLineMover(market: Market, line: number, choose: Choose) {
-  const latest = useRef(line);
-  useLayoutEffect(() => {
-    latest.current = line;
-  }, [line]);
+function lineMover(store: ChartStore) {
+  const moveTo = (value: number) => {
+    const { terms, choose } = store.getState();
+    const line = clamp(roundLine(value), lineLimits(terms.market));
+    if (line === terms.line) return;
+    choose({ line });
+    // A phone without a haptic engine refuses, and the line has still moved.
+    selectionAsync().catch(() => undefined);
+  };
+  return { moveTo, moveBy: (change: number) => moveTo(store.getState().terms.line + change) };
+}
 
-  const moveTo = useCallback(
-    (value: number) => {
-      const next = clamp(roundLine(value), lineLimits(market));
-      if (next === latest.current) return;
-      latest.current = next;
-      choose({ line: next });
-      // A phone without a haptic engine refuses, and the line has still moved.
-      selectionAsync().catch(() => undefined);
-    },
-    [market, choose],
-  );
-  const moveBy = useCallback((change: number) => moveTo(latest.current + change), [moveTo]);
-  return { moveTo, moveBy };
+/** Moves the line with a haptic tick. */
+export function useLineMover() {
+  const store = useChartStore();
+  return useMemo(() => lineMover(store), [store]);
 }
