@@ -2,7 +2,8 @@ import { getPicks } from '@overline/core/api/picks';
 import { getPlayer, searchPlayers } from '@overline/core/api/players';
 import { shortName } from '@overline/core/names';
 import type { Locator, Page } from '@playwright/test';
-import type { Api } from './support/api.ts';
+import { PrivateApi, type Api } from './support/api.ts';
+import { startSite } from './support/servers.ts';
 import { expect, expectAccessible, privateTest, test } from './support/test.ts';
 
 function chartOn(page: Page) {
@@ -46,51 +47,68 @@ async function topScorer(api: Api) {
   return { ...data, offer, main: offer.mainLine!, path: `/player/${data.player.id}` };
 }
 
-privateTest(
-  'acceptance 4: green and red bars; acceptance 5: a push; acceptance 6: home games',
-  async ({ page, open, api }) => {
+privateTest.describe('games of 30, 20 and 25 points', () => {
+  let site: Awaited<ReturnType<typeof startSite>>;
+  let path: string;
+  // One worker takes all of these, so they share one server.
+  privateTest.describe.configure({ mode: 'default' });
+  privateTest.use({ site: ({}, use) => use(site) });
+
+  privateTest.beforeAll(async () => {
+    site = await startSite();
+    const api = new PrivateApi(site.apiUrl);
     await api.load(
       `sport,date,away,home,away_score,home_score
-     nba,2023-01-02,NYK,BOS,99,110
-     nba,2023-01-04,BOS,MIA,101,104
-     nba,2023-01-06,CHI,BOS,95,97`,
+       nba,2023-01-02,NYK,BOS,99,110
+       nba,2023-01-04,BOS,MIA,101,104
+       nba,2023-01-06,CHI,BOS,95,97`,
       `sport,date,team,player,pts,minutes
-     nba,2023-01-02,BOS,Quill Zander,30,36
-     nba,2023-01-04,BOS,Quill Zander,20,31
-     nba,2023-01-06,BOS,Quill Zander,25,33`,
+       nba,2023-01-02,BOS,Quill Zander,30,36
+       nba,2023-01-04,BOS,Quill Zander,20,31
+       nba,2023-01-06,BOS,Quill Zander,25,33`,
     );
     const { players } = await api.call(searchPlayers, {
       query: { sport: 'nba', q: 'quill zander' },
     });
-    await open(`/player/${players[0].id}`, { theme: 'light' });
-    const { line, rate, bars, tab, drawn } = chartOn(page);
+    path = `/player/${players[0].id}`;
+  });
+  privateTest.afterAll(() => site?.stop());
+  privateTest.beforeEach(({ open }) => open(path, { theme: 'light' }));
+
+  privateTest('acceptance 4: against 24.5 they are two green bars and a red', async ({ page }) => {
+    const { line, rate, drawn } = chartOn(page);
+    await line.fill('24.5');
+    await expect(rate).toHaveText('2/3 67%');
+    expect(await drawn('above')).toEqual({ bars: 2, color: '#177901' });
+    expect(await drawn('below')).toEqual({ bars: 1, color: '#cc0000' });
+  });
+
+  privateTest('acceptance 5: a game equal to the line is a push, left out', async ({ page }) => {
+    const { line, rate, bars } = chartOn(page);
+    await line.fill('20');
+    await expect(rate).toHaveText('2/2 100%');
+    await expect(page.getByText('PUSH', { exact: true })).toBeVisible();
+    await expect(page.getByText('Average 25.0 · Median 25 · 1 push')).toBeVisible();
+    await expect(bars.nth(1)).toHaveAccessibleName(/@ MIA: 20, Push$/);
+  });
+
+  privateTest('acceptance 6: the home filter charts only home games', async ({ page }) => {
+    const { tab, bars } = chartOn(page);
+    await tab('Home').click();
+    await expect(bars).toHaveCount(2);
+    await expect(bars.first()).toHaveAccessibleName(/vs NYK: 30/);
+    await expect(bars.last()).toHaveAccessibleName(/vs CHI: 25/);
+  });
+
+  privateTest('a missing line and a missing stat each say so', async ({ page }) => {
+    const { line, tab, rate } = chartOn(page);
     await expect(line).toHaveValue('25');
     await expect(page.getByText(/^Line unavailable/)).toBeVisible();
-
-    await test.step('30, 20 and 25 against 24.5 are two green bars and a red', async () => {
-      await line.fill('24.5');
-      await expect(rate).toHaveText('2/3 67%');
-      expect(await drawn('above')).toEqual({ bars: 2, color: '#177901' });
-      expect(await drawn('below')).toEqual({ bars: 1, color: '#cc0000' });
-    });
-    await test.step('a game equal to the line is a push, and is left out', async () => {
-      await line.fill('20');
-      await expect(rate).toHaveText('2/2 100%');
-      await expect(page.getByText('PUSH', { exact: true })).toBeVisible();
-      await expect(page.getByText('Average 25.0 · Median 25 · 1 push')).toBeVisible();
-      await expect(bars.nth(1)).toHaveAccessibleName(/@ MIA: 20, Push$/);
-    });
-    await test.step('the home filter charts only home games', async () => {
-      await tab('Home').click();
-      await expect(bars).toHaveCount(2);
-      await expect(bars.first()).toHaveAccessibleName(/vs NYK: 30/);
-      await expect(bars.last()).toHaveAccessibleName(/vs CHI: 25/);
-    });
     await tab('Rebounds').click();
     await expect(rate).toHaveText('No games');
     await expect(page.getByText('This stat isn’t available for these games.')).toBeVisible();
-  },
-);
+  });
+});
 
 test('the line moves by every control, and Save follows it', async ({ page, open, api }) => {
   const { path, main } = await topScorer(api);
