@@ -1,23 +1,26 @@
-import { easternDay, MINUTE } from '@overline/core/time';
-import { useCallback, useSyncExternalStore } from 'react';
+import { easternDay, HOUR, MINUTE } from '@overline/core/time';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { onTick, stopAll } from '../services/ticks';
 import { useServices } from './use-services';
 
-function useClock<Reading extends string | number>(read: (now: number) => Reading): Reading {
+/** Data time, rounded down to a whole unit. */
+function useClock(unit: number): number {
   const { clock } = useServices();
   const subscribe = useCallback(
     (listener: () => void) => stopAll(onTick(listener), clock.onChange(listener)),
     [clock],
   );
-  return useSyncExternalStore(subscribe, () => read(clock.now()));
+  const read = useCallback(() => Math.floor(clock.now() / unit) * unit, [clock, unit]);
+  return useSyncExternalStore(subscribe, read);
 }
 
 /** Data time, to the minute. */
 export function useNow(): number {
-  return useClock((now) => now - (now % MINUTE));
+  return useClock(MINUTE);
 }
 
 /** The Eastern day in data time. */
 export function useToday(): string {
-  return useClock(easternDay);
+  const hour = useClock(HOUR);
+  return useMemo(() => easternDay(hour), [hour]);
 }

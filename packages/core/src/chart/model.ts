@@ -35,8 +35,6 @@ export interface ChartSample {
   market: Market;
   filters: ChartFilters;
   nextOpponent: string | undefined;
-  /** All that pass the filters, newest first. */
-  eligible: SampledGame[];
   windows: { window: ChartWindow; games: SampledGame[] }[];
   window: ChartWindow;
   /** The chosen window's games, oldest first. */
@@ -111,7 +109,6 @@ export function chartSample(subject: ChartSubject, choice: SampleChoice): ChartS
     market,
     filters,
     nextOpponent,
-    eligible,
     windows: offered.map((each) => ({ window: each, games: gamesIn(each) })),
     window,
     bars,

@@ -2,7 +2,7 @@ import { valuesOf, type ChartSample } from '@overline/core/chart/model';
 import { threshold } from '@overline/core/samples/hit-rate';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { useChartParts, useSample } from '../../hooks/chart/use-chart';
+import { useChartParts, useChartStore, useSample } from '../../hooks/chart/use-chart';
 import { useLineMover } from '../../hooks/chart/use-line-mover';
 import { useSteady } from '../../hooks/chart/use-steady';
 import { useColumn } from '../../hooks/use-column';
@@ -14,8 +14,8 @@ import { NoBars } from './no-bars';
 import { Plot } from './plot';
 
 /** The columns and scale stay the same objects while the line moves within them. */
-function useLayout({ bars }: ChartSample) {
-  const columns = useSteady(columnsFor(bars.length, useColumn().width));
+function useLayout({ bars }: ChartSample, width: number) {
+  const columns = useSteady(columnsFor(bars.length, width));
   const range = useChartParts(({ sample, terms: { market, line } }) =>
     rangeOf(
       [...valuesOf(sample.bars), threshold(market, sample.home.line)],
@@ -25,11 +25,17 @@ function useLayout({ bars }: ChartSample) {
   return { columns, scale: useSteady({ ...range, floor: columns.floor }) };
 }
 
+function gameAt({ bars }: ChartSample, width: number, x: number) {
+  const { left, slot } = columnsFor(bars.length, width);
+  return bars[Math.floor((x - left) / slot)]?.entry.gameId;
+}
+
 /** The bars with their line, and the game behind the bar that was tapped. */
 export function BarChart() {
   const sample = useSample();
   const { bars, market } = sample;
-  const { columns, scale } = useLayout(sample);
+  const { width } = useColumn();
+  const { columns, scale } = useLayout(sample, width);
   const { moveTo } = useLineMover();
   const drag = useCallback((value: number) => moveTo(threshold(market, value)), [moveTo, market]);
 
@@ -39,9 +45,11 @@ export function BarChart() {
     (id?: string) => setOpenId((open) => (open === id ? undefined : id)),
     [],
   );
+  const store = useChartStore();
+  // Reads the bars as it runs, or each filter would set the handle's gestures up again.
   const toggleAt = useCallback(
-    (x: number) => toggle(bars[Math.floor((x - columns.left) / columns.slot)]?.entry.gameId),
-    [toggle, bars, columns],
+    (x: number) => toggle(gameAt(store.getState().sample, width, x)),
+    [toggle, store, width],
   );
 
   if (!bars.length) return <NoBars />;

@@ -6,7 +6,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
-import type { SampleProps } from '../../hooks/chart/use-chart';
+import { useChoose, useSettledSample } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { makeStyles } from '../../hooks/use-theme';
 import { Button } from '../ui/button';
@@ -20,17 +20,33 @@ import { rateColor } from './tones';
 const FOLDED_LINES = 7;
 const fitted = { numberOfLines: 1, maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
-interface RowProps extends SampleProps {
+/** Reads the charted games by itself, so that the row around it rests when a filter changes. */
+function LineRate({ offered: { side, line } }: { offered: OfferedLine }) {
+  const styles = useStyles();
+  const { format } = useChartWords();
+  const { market, bars } = useSettledSample();
+  const rate = hitRate(valuesOf(bars), { market, side, line });
+  return (
+    <>
+      <Meter share={hitShare(rate)} color={rateColor(rate)} style={styles.meter} />
+      <Text variant={rate.sample ? 'value' : 'small'} align="right" style={styles.rate} {...fitted}>
+        {format.hitRate(rate)}
+      </Text>
+    </>
+  );
+}
+
+interface RowProps {
+  offer: Offer;
   offered: OfferedLine;
   selected: boolean;
 }
 
-const LineRow = memo(function LineRow({ sample, choose, offered, selected }: RowProps) {
+const LineRow = memo(function LineRow({ offer, offered, selected }: RowProps) {
   const styles = useStyles();
   const { t, format, words } = useChartWords();
-  const { market, bars, offer } = sample;
+  const choose = useChoose();
   const { line, side, prices } = offered;
-  const rate = hitRate(valuesOf(bars), { market, side, line });
   return (
     <Touchable
       role="radio"
@@ -40,18 +56,15 @@ const LineRow = memo(function LineRow({ sample, choose, offered, selected }: Row
     >
       <Row gap={SPACE.xs} style={styles.line}>
         <Text variant="value" {...fitted}>
-          {words.line(market, line)}
+          {words.line(offer.market, line)}
         </Text>
-        {line === offer?.mainLine && (
+        {line === offer.mainLine && (
           <Text variant="small" color="muted" {...fitted}>
             {t('chart.main')}
           </Text>
         )}
       </Row>
-      <Meter share={hitShare(rate)} color={rateColor(rate)} style={styles.meter} />
-      <Text variant={rate.sample ? 'value' : 'small'} align="right" style={styles.rate} {...fitted}>
-        {format.hitRate(rate)}
-      </Text>
+      <LineRate offered={offered} />
       <View style={styles.price}>
         <Text variant="value" align="right" {...fitted}>
           {format.odds(prices[0]?.odds)}
@@ -72,7 +85,7 @@ function folded(lines: readonly OfferedLine[], homeLine: number): OfferedLine[] 
   return lines.slice(first, first + FOLDED_LINES);
 }
 
-interface Props extends SampleProps {
+interface Props {
   offer: Offer;
   side: OfferedLine['side'];
   /** The one that the chart stands on, if any. */
@@ -80,14 +93,9 @@ interface Props extends SampleProps {
 }
 
 /** Each line that books offer on the side, with its hit rate in the charted games and its best price. */
-export const OfferedLines = memo(function OfferedLines({
-  sample,
-  choose,
-  offer,
-  side,
-  chosen,
-}: Props) {
+export const OfferedLines = memo(function OfferedLines({ offer, side, chosen }: Props) {
   const { t, format } = useChartWords();
+  const sample = useSettledSample();
   const [unfolded, setUnfolded] = useState(false);
   const lines = offer.lines.filter((offered) => offered.side === side);
   const note = format.dotted(
@@ -100,8 +108,7 @@ export const OfferedLines = memo(function OfferedLines({
         {(unfolded ? lines : folded(lines, sample.home.line)).map((offered) => (
           <LineRow
             key={offered.line}
-            sample={sample}
-            choose={choose}
+            offer={offer}
             offered={offered}
             selected={offered === chosen}
           />

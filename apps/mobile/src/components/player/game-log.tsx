@@ -5,7 +5,7 @@ import type { SampledGame } from '@overline/core/samples/sample';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useSettledChart } from '../../hooks/chart/use-chart';
+import { useSettledChart, useSettledSample } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { makeStyles } from '../../hooks/use-theme';
 import { STANDING_COLORS } from '../chart/tones';
@@ -18,7 +18,7 @@ const STANDING_ICONS = { above: 'caret-up', below: 'caret-down', push: 'remove' 
 
 export function GameLogHeading() {
   const { t, format, words } = useChartWords();
-  const { subject, market } = useSettledChart().sample;
+  const { subject, market } = useSettledSample();
   return (
     <SectionHeading
       title={t('player.log')}

@@ -1,16 +1,18 @@
 import type { Teammate } from '@overline/core/api/players';
 import { filteredGames, NO_FILTERS } from '@overline/core/chart/filters';
-import { valuesOf } from '@overline/core/chart/model';
+import { valuesOf, type ChartSample } from '@overline/core/chart/model';
 import type { Terms } from '@overline/core/markets';
 import { shortName } from '@overline/core/names';
 import { mean } from '@overline/core/numbers';
 import { hitRate } from '@overline/core/samples/hit-rate';
 import { isPosition, type Position } from '@overline/core/sports';
 import { teamById } from '@overline/core/teams/teams';
+import { memo } from 'react';
 import { FONT_SCALE } from '../../constants/typography';
-import { useSettledChart, type Chart } from '../../hooks/chart/use-chart';
+import { useChoose, useSettledChart } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import type { PlayerData } from '../../hooks/player/use-player';
+import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { rateColor } from '../chart/tones';
 import { StatusBadge } from '../ui/badge';
@@ -25,17 +27,13 @@ const ORDINALS: Record<number, 'second' | 'third'> = { 2: 'second', 3: 'third' }
 
 type Defense = NonNullable<PlayerData['matchup']>;
 
-function DefenseRow({
-  defense,
-  position,
-  terms,
-}: {
+interface DefenseProps extends Omit<Terms, 'line'> {
   defense: Defense;
   position: Position;
-  terms: Terms;
-}) {
+}
+
+const DefenseRow = memo(function DefenseRow({ defense, position, market, side }: DefenseProps) {
   const { t, format } = useChartWords();
-  const { market, side } = terms;
   const { teamId, lastSeason } = defense;
   const allowed = defense.allowed.find((row) => row.market === market);
   const disc = <Disc teamId={teamId} size={DISC} />;
@@ -74,23 +72,29 @@ function DefenseRow({
       }
     />
   );
+});
+
+function AbsenceRate({ values }: { values: number[] }) {
+  const format = useFormat();
+  const rate = hitRate(values, useSettledChart().terms);
+  return (
+    <Text variant={rate.sample ? 'value' : 'caption'} color={rateColor(rate)}>
+      {format.hitRate(rate)}
+    </Text>
+  );
 }
 
-function AbsenceRow({
-  mate,
-  chart,
-  onChart,
-}: {
+interface AbsenceProps extends Pick<ChartSample, 'subject' | 'market'> {
   mate: Teammate;
-  chart: Chart;
   onChart: () => void;
-}) {
+}
+
+const AbsenceRow = memo(function AbsenceRow({ mate, subject, market, onChart }: AbsenceProps) {
   const { t, format } = useChartWords();
-  const { sample, terms, choose } = chart;
+  const choose = useChoose();
   const values = (presence: 'with' | 'without') =>
-    valuesOf(filteredGames(sample.subject, terms.market, { [presence]: mate.id }));
+    valuesOf(filteredGames(subject, market, { [presence]: mate.id }));
   const without = values('without');
-  const rate = hitRate(without, terms);
   const averages = {
     without: format.average(mean(without)),
     with: format.average(mean(values('with'))),
@@ -111,20 +115,17 @@ function AbsenceRow({
         mate.starter && t('chart.starter'),
         without.length > 0 && t('player.averages', averages),
       )}
-      right={
-        <Text variant={rate.sample ? 'value' : 'caption'} color={rateColor(rate)}>
-          {format.hitRate(rate)}
-        </Text>
-      }
+      right={<AbsenceRate values={without} />}
       {...(without.length > 0 && { chevron: true, onPress: chartThem })}
     />
   );
-}
+});
 
 /** What could make the next game different: the defense he faces, and the teammates who are out. */
 export function Matchup({ data, onChart }: { data: PlayerData; onChart: () => void }) {
   const t = useT();
-  const chart = useSettledChart();
+  const { sample, terms } = useSettledChart();
+  const { market, side } = terms;
   const { matchup, teammates, nextGame } = data;
   const { sport, position } = data.player;
   const absent = teammates.filter((mate) => mate.out && mate.with.length > 0);
@@ -132,10 +133,16 @@ export function Matchup({ data, onChart }: { data: PlayerData; onChart: () => vo
   return (
     <Section title={t('player.matchup')}>
       {matchup && isPosition(sport, position) && (
-        <DefenseRow defense={matchup} position={position} terms={chart.terms} />
+        <DefenseRow defense={matchup} position={position} market={market} side={side} />
       )}
       {absent.map((mate) => (
-        <AbsenceRow key={mate.id} mate={mate} chart={chart} onChart={onChart} />
+        <AbsenceRow
+          key={mate.id}
+          mate={mate}
+          subject={sample.subject}
+          market={market}
+          onChart={onChart}
+        />
       ))}
     </Section>
   );

@@ -1,10 +1,12 @@
+import { filteredGames } from '@overline/core/chart/filters';
 import type { SampledGame } from '@overline/core/samples/sample';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SPACE } from '../../constants/layout';
-import { useSettledChart } from '../../hooks/chart/use-chart';
+import { useSettledSample } from '../../hooks/chart/use-chart';
+import { useSteady } from '../../hooks/chart/use-steady';
 import type { PlayerData } from '../../hooks/player/use-player';
 import { useT } from '../../hooks/use-t';
 import { ChartPanel } from '../chart/chart-panel';
@@ -22,6 +24,9 @@ interface Props {
   header: ReactNode;
   footer: ReactNode;
 }
+
+/** Short, since each change of filter draws all the rows that are held ready again. */
+const DRAW_DISTANCE = 120;
 
 const renderGame = ({ item }: { item: SampledGame }) => <GameLogRow game={item} />;
 const gameKey = ({ entry }: SampledGame) => entry.gameId;
@@ -53,6 +58,7 @@ const Page = memo(function Page({ data, log, ...screen }: Props & { log: Sampled
       data={log}
       renderItem={renderGame}
       keyExtractor={gameKey}
+      drawDistance={DRAW_DISTANCE}
       skeleton={null}
       empty={<SectionNote text={t('common.noGames')} />}
     />
@@ -61,7 +67,11 @@ const Page = memo(function Page({ data, log, ...screen }: Props & { log: Sampled
 
 /** The whole screen is the game log's list, so that only the games in view are drawn. */
 export function PlayerPage(props: Props) {
-  return <Page {...props} log={useSettledChart().sample.eligible} />;
+  const sample = useSettledSample();
+  const { subject, market } = sample;
+  const filters = useSteady(sample.filters);
+  const log = useMemo(() => filteredGames(subject, market, filters), [subject, market, filters]);
+  return <Page {...props} log={log} />;
 }
 
 const styles = StyleSheet.create({ sections: { gap: SPACE.lg }, top: { gap: SPACE.xs } });

@@ -10,7 +10,13 @@ import { Screen, type ScreenProps } from './screen';
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onEndReached'
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'extraData'
+  | 'onEndReached'
+  | 'drawDistance'
 >;
 
 interface Props<Item> extends ScreenProps, ListProps<Item> {

@@ -1,10 +1,16 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { makeStyles } from '../../hooks/use-theme';
 import { Text } from './text';
 
+interface Props {
+  title: string;
+  note?: string;
+}
+
 /** A title over a rule. The note stands at the right, or below where the two do not fit. */
-export function SectionHeading({ title, note }: { title: string; note?: string }) {
+export const SectionHeading = memo(function SectionHeading({ title, note }: Props) {
   return (
     <View style={useStyles().heading}>
       <Text variant="heading" role="heading" aria-level={2}>
@@ -17,7 +23,7 @@ export function SectionHeading({ title, note }: { title: string; note?: string }
       ) : null}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   heading: {

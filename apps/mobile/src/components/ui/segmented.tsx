@@ -23,7 +23,7 @@ export function Segmented<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const slide = useTransitionStyle('left');
+  const slide = useTransitionStyle('transform');
   const fade = useTransitionStyle('color');
   const share = 100 / options.length;
   const chosen = options.findIndex((option) => option.value === value);
@@ -32,7 +32,11 @@ export function Segmented<Value extends string>({
       <View style={styles.track}>
         {chosen >= 0 && (
           <Animated.View
-            style={[styles.thumb, slide, { left: `${chosen * share}%`, width: `${share}%` }]}
+            style={[
+              styles.thumb,
+              slide,
+              { width: `${share}%`, transform: [{ translateX: `${chosen * 100}%` }] },
+            ]}
           />
         )}
       </View>

@@ -1,3 +1,4 @@
+import type { ChartSample } from '@overline/core/chart/model';
 import {
   createContext,
   startTransition,
@@ -15,8 +16,6 @@ import { useAddressWriter, useChartAddress } from './use-chart-address';
 import { useSteady } from './use-steady';
 import { whenAtRest } from './when-at-rest';
 
-export type { Chart };
-
 /** For parts that have no use for the line. */
 export type SampleProps = Pick<Chart, 'sample' | 'choose'>;
 
@@ -24,18 +23,19 @@ const SETTLE_DELAY = 90;
 
 // A store, since React searches the whole page for the readers of a context that has changed.
 const LiveChart = createContext<ChartStore | null>(null);
-// A context, since its render yields to a touch and a store's cannot.
+// Contexts, since their renders yield to a touch and a store's cannot.
 const SettledChart = createContext<Chart | null>(null);
+const SettledSample = createContext<ChartSample | null>(null);
 
 function useSettled(store: ChartStore): Chart {
   const [settled, setSettled] = useState(store.getState);
   useEffect(() => {
-    const settle = (chart: Chart) =>
-      setSettled((last) =>
-        last.sample === chart.sample && last.terms === chart.terms ? last : chart,
-      );
-    return whenAtRest(store, SETTLE_DELAY, (chart) => startTransition(() => settle(chart)));
-  }, [store]);
+    const settle = (chart: Chart) => {
+      if (chart.sample === settled.sample && chart.terms === settled.terms) return;
+      startTransition(() => setSettled(chart));
+    };
+    return whenAtRest(store, SETTLE_DELAY, settle);
+  }, [store, settled]);
   return settled;
 }
 
@@ -49,9 +49,12 @@ export function ChartProvider({ subjects, children }: Props) {
   const [store] = useState(() => createChartStore(given));
   useLayoutEffect(() => store.getState().follow(given), [store, given]);
   useAddressWriter(store);
+  const settled = useSettled(store);
   return (
     <LiveChart value={store}>
-      <SettledChart value={useSettled(store)}>{children}</SettledChart>
+      <SettledChart value={settled}>
+        <SettledSample value={settled.sample}>{children}</SettledSample>
+      </SettledChart>
     </LiveChart>
   );
 }
@@ -79,3 +82,5 @@ export const useChoose = () => useChartStore().getState().choose;
 
 /** The chart once it has come to rest, for whatever need not follow a finger. */
 export const useSettledChart = () => useProvided(SettledChart);
+
+export const useSettledSample = () => useProvided(SettledSample);
