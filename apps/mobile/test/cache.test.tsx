@@ -89,26 +89,41 @@ describe('a subscriber’s answer, while offline,', () => {
     await waitFor(async () => expect(await stored()).not.toContain('paid-for'));
   });
 
-  test('is hidden once the plan ends', async () => {
+  test('is not brought back by a launch that follows sign-out too soon for a write', async () => {
+    const text = await stored();
+    screen.unmount();
+    endSession();
+    await AsyncStorage.setItem('overline.cache.v1', text);
+    await launch(failure('offline'));
+    await screen.findByText('You’re offline');
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('paid-for');
+  });
+
+  test('leaves the screen and the phone once the plan ends', async () => {
     // Never set back, since the cache would then put off its next write by an hour.
     const realNow = Date.now;
     Date.now = () => realNow() + HOUR;
     await screen.findByText('You’re offline');
     expect(screen.queryByText('paid-for')).toBeNull();
+    await waitFor(async () => expect(await stored()).not.toContain('paid-for'));
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('paid-for');
   });
 });
 
-test('what is kept fits an Android row, and holds each call’s newest answer', async () => {
-  queryClient.setQueryData(['/picks', 'everyone', {}], saying('home'), { updatedAt: 1 });
+test('what is kept fits an Android row, and holds Home however much was opened since', async () => {
+  const cache = (path: string, input: object, answer: object, updatedAt: number) =>
+    queryClient.setQueryData([path, 'everyone', input], answer, { updatedAt });
+  const bulk = '€'.repeat(25_000);
+  cache('/picks', { query: { sport: 'nba' } }, { name: 'home', bulk }, 1);
   for (let id = 2; id <= 200; id += 1) {
-    const player = { name: `player-${id}.`, games: '€'.repeat(25_000) };
-    queryClient.setQueryData(['/players', 'everyone', { id }], player, { updatedAt: id });
+    cache('/players', { params: { id } }, { name: `player-${id}.`, bulk }, id);
+    cache('/picks', { query: { sport: 'nba', date: id } }, { bulk }, id);
   }
   await persistQueryClientSave({ queryClient, ...persistOptions });
   await untilStored('player-200.');
 
   const text = await stored();
   expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
-  expect(text).toContain('home');
+  expect(text.includes('home')).toBe(true);
   expect(text).not.toContain('player-2.');
 });

@@ -1,10 +1,11 @@
 import { PLAN_IDS } from '@overline/core/accounts/plans';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { closedBilling } from '../src/services/billing';
 import { inAppPush } from '../src/services/push';
 import { storesRestored } from '../src/store/persisted-store';
 import { useSaveQueue } from '../src/store/save-queue';
+import { startSession } from '../src/store/session';
 import { anAccount, anEntitlement } from './support/accounts';
 import { NOW, renderApp } from './support/render-app';
 import { anId, aSavedPick } from './support/saved';
@@ -41,6 +42,25 @@ test('another account’s queued save is neither shown nor sent', async () => {
 
   await screen.findByText('No saved picks yet');
   expect(sent('PUT /saved-picks')).toEqual([]);
+});
+
+test.each([
+  ['its own account', account, ['token', 'next']],
+  ['no other account', anAccount({ id: anId(7) }), ['token']],
+])('a save that met an ended session goes to %s at the next sign-in', async (_, next, tokens) => {
+  await queueSave(account.id);
+  const responses = {
+    'GET /saved-picks': list(),
+    'PUT /saved-picks': ({ token }: { token: string }) =>
+      token === 'next' ? aSavedPick() : failure('not_signed_in'),
+  };
+  await renderApp('/saved', { account, preferences, responses });
+  await screen.findByText(/^Your session has ended/);
+
+  act(() => startSession({ token: 'next', account: next }));
+  await screen.findByText('No saved picks yet');
+  expect(sent('PUT /saved-picks').map(({ token }) => token)).toEqual(tokens);
+  expect(useSaveQueue.getState().changes).toEqual([]);
 });
 
 test('with no push vendor, a notice is collected, shown and marked as seen', async () => {

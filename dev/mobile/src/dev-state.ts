@@ -1,23 +1,22 @@
-import type { ResponseOf } from '@overline/core/api/call';
 import { getDevState } from '@overline/dev-server/api/calls';
 import { request } from '@overline/mobile/src/services/api';
 import type { Clock } from '@overline/mobile/src/services/clock';
 import { persistedStore, storesRestored } from '@overline/mobile/src/store/persisted-store';
+import { z } from 'zod';
 
 const POLL_INTERVAL = 30_000;
 /** A smaller difference is the network's delay, not a move of the server's clock. */
 const LEAST_JUMP = 15_000;
 
-interface DevState {
-  frozenAt: number | null;
+const stateSchema = getDevState.response.pick({ sample: true, logins: true }).extend({
+  frozenAt: z.number().nullable(),
   /** How far a running clock is ahead of this device's. */
-  offset: number;
-  sample: boolean;
-  logins: ResponseOf<typeof getDevState>['logins'];
-}
+  offset: z.number(),
+});
+type DevState = z.infer<typeof stateSchema>;
 
 /** Kept on the device, so that cached screens read right while the server is away. */
-export const useDevState = persistedStore<DevState>('dev', {
+export const useDevState = persistedStore('dev', stateSchema, {
   frozenAt: null,
   offset: 0,
   sample: false,

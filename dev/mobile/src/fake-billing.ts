@@ -1,9 +1,14 @@
 import { PLAN_IDS, PLANS, type PlanId } from '@overline/core/accounts/plans';
 import { DAY } from '@overline/core/time';
-import { fakeReceipt, type FakePurchase } from '@overline/dev-server/api/fake-receipt';
+import {
+  fakeReceipt,
+  purchaseSchema,
+  type FakePurchase,
+} from '@overline/dev-server/api/fake-receipt';
 import type { Billing } from '@overline/mobile/src/services/billing';
 import { persistedStore } from '@overline/mobile/src/store/persisted-store';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 
 const PRICES: Record<PlanId, string> = {
   all_annual: '$99.99',
@@ -16,13 +21,13 @@ const PERIOD_DAYS = { week: 7, month: 30, year: 365 };
 
 export const PURCHASE_ENDINGS = ['purchased', 'refused', 'cancelled'] as const;
 
-interface FakeStore {
+const storeSchema = z.object({
   /** Like a real store's, they belong to the phone's user and not to an Overline account. */
-  purchases: FakePurchase[];
-  nextPurchase: (typeof PURCHASE_ENDINGS)[number];
-}
+  purchases: z.array(purchaseSchema),
+  nextPurchase: z.enum(PURCHASE_ENDINGS),
+});
 
-export const useFakeStore = persistedStore<FakeStore>('dev-store', {
+export const useFakeStore = persistedStore('dev-store', storeSchema, {
   purchases: [],
   nextPurchase: 'purchased',
 });

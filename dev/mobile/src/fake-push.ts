@@ -5,14 +5,15 @@ import type { Push } from '@overline/mobile/src/services/push';
 import { onTick, stopAll } from '@overline/mobile/src/services/ticks';
 import { persistedStore } from '@overline/mobile/src/store/persisted-store';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 
-interface FakePhone {
-  denied: boolean;
-  token: string | null;
-  lastPushId: string | null;
-}
+const phoneSchema = z.object({
+  denied: z.boolean(),
+  token: z.string().nullable(),
+  lastPushId: z.string().nullable(),
+});
 
-export const useFakePhone = persistedStore<FakePhone>('dev-push', {
+export const useFakePhone = persistedStore('dev-push', phoneSchema, {
   denied: false,
   token: null,
   lastPushId: null,

@@ -36,3 +36,8 @@ export function toApiError(error: unknown): ApiError {
   const { data } = errorSchema.safeParse(error.response.data);
   return new ApiError(data?.code ?? 'unavailable', data?.retryAfterSeconds);
 }
+
+/** Whether the server has yet to judge what was sent, as against having refused it. */
+export function isUnanswered({ transient, code }: ApiError): boolean {
+  return transient || code === 'not_signed_in';
+}

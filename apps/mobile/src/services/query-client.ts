@@ -1,6 +1,6 @@
 import type { Call, RequestOf, ResponseOf } from '@overline/core/api/call';
 import { DAY } from '@overline/core/time';
-import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { onlineManager, QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
 import { sportsUnlockedNow, useSession } from '../store/session';
 import { request } from './api';
 import type { ApiError } from './api-error';
@@ -44,6 +44,14 @@ export function isForPresentUser({ queryKey: [, audience] }: { queryKey: QueryKe
   );
 }
 
-useSession.subscribe(() => {
+/** Drops the answers that were for another account, or for a plan that has ended. */
+export function dropOthersAnswers(): void {
   queryClient.removeQueries({ predicate: (query) => !isForPresentUser(query) });
-});
+}
+
+useSession.subscribe(dropOthersAnswers);
+
+/** A screen that crashed on a cached answer never gets to replace it. Offline, nothing could. */
+export function dropUnshownAnswers(): void {
+  if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
+}

@@ -31,10 +31,17 @@ function queryText({ queryKey, queryHash, state: { data, ...state } }: StoredQue
   return `[${JSON.stringify({ queryKey, queryHash, state: { ...state, ...LAST_GOOD } })},${text}]`;
 }
 
-/** Each call's newest answer, then each one's second newest: many players never push Home out. */
+/** A call with the names of its parameters, so that today's list is not one among past days'. */
+function kindOf({ queryKey: [path, , input] }: StoredQuery): string {
+  const { query = {} } = Object(input) as { query?: object };
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  return [path, ...given.map(([name]) => name)].join();
+}
+
+/** Each kind's newest answer, then each one's second newest: many players never push Home out. */
 function byWorth(queries: readonly StoredQuery[]): StoredQuery[] {
   const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return [...groupBy(newestFirst, ({ queryKey: [path] }) => String(path)).values()]
+  return [...groupBy(newestFirst, kindOf).values()]
     .flatMap((answers) => answers.map((query, place) => ({ query, place })))
     .sort((a, b) => a.place - b.place)
     .map(({ query }) => query);

@@ -1,9 +1,11 @@
+import { daySchema } from '@overline/core/api/common';
+import { z } from 'zod';
 import { persistedStore } from './persisted-store';
 
-interface Age {
-  ageConfirmed: boolean;
+const ageSchema = z.object({
+  ageConfirmed: z.boolean(),
   /** The first day on which the person can be 18. */
-  blockedUntil: string | null;
-}
+  blockedUntil: daySchema.nullable(),
+});
 
-export const useAge = persistedStore<Age>('age', { ageConfirmed: false, blockedUntil: null });
+export const useAge = persistedStore('age', ageSchema, { ageConfirmed: false, blockedUntil: null });

@@ -1,11 +1,14 @@
-import type { Preferences } from '@overline/core/api/accounts';
+import { preferencesSchema } from '@overline/core/api/accounts';
+import { sportSchema } from '@overline/core/api/common';
 import type { Sport } from '@overline/core/sports';
 import { create } from 'zustand';
 import { persistedStore } from './persisted-store';
 
-type DevicePreferences = Pick<Preferences, 'locale' | 'theme'> & { sport: Sport };
+const deviceSchema = preferencesSchema
+  .pick({ locale: true, theme: true })
+  .extend({ sport: sportSchema });
 
-export const usePreferences = persistedStore<DevicePreferences>('preferences', {
+export const usePreferences = persistedStore('preferences', deviceSchema, {
   sport: 'nfl',
   locale: 'system',
   theme: 'system',

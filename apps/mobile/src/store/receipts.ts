@@ -1,8 +1,11 @@
+import { z } from 'zod';
 import { persistedStore } from './persisted-store';
 
-interface Receipts {
+const receiptsSchema = z.object({
   /** Oldest first. They outlast a sign-out, and wait for the account that paid. */
-  unverified: { accountId: string; receipt: string; justBought: boolean }[];
-}
+  unverified: z.array(
+    z.object({ accountId: z.string(), receipt: z.string(), justBought: z.boolean() }),
+  ),
+});
 
-export const useReceipts = persistedStore<Receipts>('receipts', { unverified: [] });
+export const useReceipts = persistedStore('receipts', receiptsSchema, { unverified: [] });

@@ -1,15 +1,16 @@
-import type { Queue } from '../services/saved/queue';
+import { z } from 'zod';
+import { changeSchema, type Queue } from '../services/saved/queue';
 import { persistedStore } from './persisted-store';
-import { onAccountLeft, useSession } from './session';
+import { useSession } from './session';
 
-interface SaveQueue {
-  accountId: string | null;
-  changes: Queue;
-}
+const queueSchema = z.object({
+  accountId: z.string().nullable(),
+  changes: z.array(changeSchema).readonly(),
+});
+const EMPTY = { accountId: null, changes: [] };
 
-const EMPTY: SaveQueue = { accountId: null, changes: [] };
-
-export const useSaveQueue = persistedStore('queue', EMPTY);
+/** It outlasts a session that the server ends, until the next sign-in sends or replaces it. */
+export const useSaveQueue = persistedStore('queue', queueSchema, EMPTY);
 
 /** The signed-in account's changes, and never another's. */
 export function ownQueue({ accountId, changes } = useSaveQueue.getState()): Queue {
@@ -21,4 +22,6 @@ export function editQueue(edit: (queue: Queue) => Queue): void {
   if (account) useSaveQueue.setState({ accountId: account.id, changes: edit(ownQueue()) });
 }
 
-onAccountLeft(() => useSaveQueue.setState(EMPTY));
+export function discardQueue(): void {
+  useSaveQueue.setState(EMPTY);
+}

@@ -1,16 +1,13 @@
 import { unlockedSports } from '@overline/core/accounts/plans';
-import type { Account } from '@overline/core/api/accounts';
+import { accountSchema, type Account } from '@overline/core/api/accounts';
 import type { Sport } from '@overline/core/sports';
+import { z } from 'zod';
 import { persistedStore } from './persisted-store';
 
-interface Session {
-  token: string | null;
-  account: Account | null;
-}
+const sessionSchema = z.object({ token: z.string().nullable(), account: accountSchema.nullable() });
+const SIGNED_OUT = { token: null, account: null };
 
-const SIGNED_OUT: Session = { token: null, account: null };
-
-export const useSession = persistedStore('session', SIGNED_OUT);
+export const useSession = persistedStore('session', sessionSchema, SIGNED_OUT);
 
 export function useAccount(): Account | null {
   return useSession((state) => state.account);

@@ -1,4 +1,4 @@
-import type { updateAccount } from '@overline/core/api/accounts';
+import { updateAccount } from '@overline/core/api/accounts';
 import type { BodyOf } from '@overline/core/api/call';
 import { persistedStore } from './persisted-store';
 import { onAccountLeft } from './session';
@@ -6,7 +6,7 @@ import { onAccountLeft } from './session';
 export type SettingChanges = BodyOf<typeof updateAccount>;
 
 /** Settings changed on this phone that the account has yet to hear of. */
-export const useUnsentSettings = persistedStore<SettingChanges>('unsent-settings', {});
+export const useUnsentSettings = persistedStore('unsent-settings', updateAccount.body, {});
 
 export function clearUnsentSettings(): void {
   useUnsentSettings.setState({}, true);

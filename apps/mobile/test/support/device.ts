@@ -47,3 +47,8 @@ export function resetDevice() {
   setOnline(true);
   stores.forEach((store) => store.setState(store.getInitialState(), true));
 }
+
+/** Reads every kept store from AsyncStorage again, as a new launch does. */
+export async function restoreStores() {
+  for (const store of stores) await store.persist?.rehydrate();
+}

@@ -27,18 +27,22 @@ interface Options {
   overlay?: ReactNode;
 }
 
-/** Starts the whole app at an address, and waits for its first screen. */
-export async function renderApp(path: string, options: Options = {}) {
-  const { responses = {}, account, preferences = {}, ageConfirmed = true, now = NOW } = options;
-  await storesRestored();
-  server.responses = responses;
+/** Starts the whole app at an address, on the stores as they are, and waits for its first screen. */
+export async function launchApp(path: string, options: Options = {}) {
+  server.responses = options.responses ?? {};
   setOpeningPath(path);
-  useAge.setState({ ageConfirmed });
-  usePreferences.setState(preferences);
-  if (account) startSession({ token: 'token', account });
-
-  const clock = { ...systemClock, now: () => Date.parse(now) };
+  const clock = { ...systemClock, now: () => Date.parse(options.now ?? NOW) };
   const services = { billing: closedBilling, push: inAppPush, clock, ...options.services };
   render(<App services={services} overlay={options.overlay} />);
   await screen.findAllByText(/./);
+}
+
+/** Launches past the age gate, with the account and preferences given. */
+export async function renderApp(path: string, options: Options = {}) {
+  const { account, preferences = {}, ageConfirmed = true } = options;
+  await storesRestored();
+  useAge.setState({ ageConfirmed });
+  usePreferences.setState(preferences);
+  if (account) startSession({ token: 'token', account });
+  await launchApp(path, options);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const PREFIX = 'fake-receipt:';
 
-const purchaseSchema = z.object({
+export const purchaseSchema = z.object({
   storeTxnId: z.string().min(1).max(200),
   plan: z.enum(PLAN_IDS),
   status: z.enum(ENTITLEMENT_STATUSES),

@@ -27,7 +27,7 @@ const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-const accountSchema = preferencesSchema.extend({
+export const accountSchema = preferencesSchema.extend({
   id: z.uuid(),
   email: z.string(),
   ageConfirmed: z.boolean(),

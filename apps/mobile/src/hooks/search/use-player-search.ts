@@ -5,16 +5,16 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { hrefs } from '../../navigation/hrefs';
 import { setSport, useSport } from '../../store/preferences';
-import { useCall } from '../use-call';
-import { useDebounced } from '../use-debounced';
-import { useOnline } from '../use-online';
-import { findCachedPlayers } from './cached-players';
 import {
   forgetPlayers,
   rememberPlayer,
   useRecentPlayers,
   type RecentPlayer,
-} from './recent-players';
+} from '../../store/recent-players';
+import { useCall } from '../use-call';
+import { useDebounced } from '../use-debounced';
+import { useOnline } from '../use-online';
+import { findCachedPlayers } from './cached-players';
 
 const TYPING_PAUSE = 200;
 

@@ -2,9 +2,9 @@ import { PLANS, type PlanId } from '@overline/core/accounts/plans';
 import type { Account } from '@overline/core/api/accounts';
 import type { Sport } from '@overline/core/sports';
 import { sportsUnlockedNow, useSession } from '../../store/session';
-import type { ApiError } from '../api-error';
+import { isUnanswered, type ApiError } from '../api-error';
 import type { Billing } from '../billing';
-import { isUnanswered, keepReceipts, verifyReceipts } from './receipts';
+import { keepReceipts, verifyReceipts } from './receipts';
 
 export type StoreResult =
   | 'unlocked'

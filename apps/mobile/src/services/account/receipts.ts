@@ -2,7 +2,7 @@ import { verifyReceipt } from '@overline/core/api/accounts';
 import { useReceipts } from '../../store/receipts';
 import { useSession } from '../../store/session';
 import { request } from '../api';
-import { ApiError, toApiError } from '../api-error';
+import { ApiError, isUnanswered, toApiError } from '../api-error';
 import { inTurn } from './in-turn';
 import { acceptAccount } from './settings';
 
@@ -41,11 +41,6 @@ async function verifyOldestFirst(): Promise<ApiError | null> {
     unverified: unverified.filter((kept) => kept !== oldest),
   }));
   return (await verifyOldestFirst()) ?? failure;
-}
-
-/** Whether the server has yet to judge the receipt, as against having refused it. */
-export function isUnanswered({ transient, code }: ApiError): boolean {
-  return transient || code === 'not_signed_in';
 }
 
 /** Has the server verify the signed-in account's kept receipts. Gives the last failure, if any. */

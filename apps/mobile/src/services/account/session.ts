@@ -3,6 +3,7 @@ import type { ResponseOf } from '@overline/core/api/call';
 import { languageNow, translatorNow } from '../../locales/language';
 import { showBanner } from '../../store/banners';
 import { usePreferences } from '../../store/preferences';
+import { discardQueue } from '../../store/save-queue';
 import { endSession, startSession, useSession } from '../../store/session';
 import type { SettingChanges } from '../../store/unsent-settings';
 import { request } from '../api';
@@ -20,17 +21,21 @@ export function enterAccount(session: ResponseOf<typeof verifyCode>): void {
   acceptAccount(session.account);
 }
 
+function forgetAccount(farewell: 'account.signedOut' | 'account.deleted'): void {
+  discardQueue();
+  endSession();
+  showBanner({ text: translatorNow()(farewell) });
+}
+
 /** The phone forgets the account whether or not the server can be told. */
 export function leaveAccount(): void {
   request(signOut, {}).catch(() => undefined);
-  endSession();
-  showBanner({ text: translatorNow()('account.signedOut') });
+  forgetAccount('account.signedOut');
 }
 
 export async function eraseAccount(): Promise<void> {
   const { account } = useSession.getState();
   await request(deleteAccount, {});
   if (account) dropReceipts(account.id);
-  endSession();
-  showBanner({ text: translatorNow()('account.deleted') });
+  forgetAccount('account.deleted');
 }

@@ -1,13 +1,16 @@
 import type { KeptKind } from '@overline/core/accounts/gating';
+import { favoriteSchema, savedPickSchema } from '@overline/core/api/saved';
+import { z } from 'zod';
 import { keyOf, kindOf, type Item, type ItemOf } from './items';
 
-export interface Change {
-  id: string;
-  action: 'add' | 'remove';
-  item: Item;
+export const changeSchema = z.object({
+  id: z.string(),
+  action: z.enum(['add', 'remove']),
+  item: z.union([savedPickSchema, favoriteSchema]),
   /** Kept back while it can be undone, since a started game's pick could not be saved again. */
-  held: boolean;
-}
+  held: z.boolean(),
+});
+export type Change = z.infer<typeof changeSchema>;
 
 /** What the user has done and the server has yet to answer, oldest first. */
 export type Queue = readonly Change[];

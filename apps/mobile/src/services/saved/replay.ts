@@ -2,7 +2,7 @@ import { addFavorite, deleteSavedPick, removeFavorite, savePick } from '@overlin
 import { onlineManager } from '@tanstack/react-query';
 import { editQueue, ownQueue, useSaveQueue } from '../../store/save-queue';
 import { request } from '../api';
-import { ApiError, toApiError } from '../api-error';
+import { ApiError, isUnanswered, toApiError } from '../api-error';
 import { onTick, stopAll } from '../ticks';
 import { isFavorite, kindOf, type Item } from './items';
 import { loadList, recordChange, refreshList } from './lists';
@@ -39,7 +39,7 @@ async function deliver(change: Change): Promise<boolean> {
   if (!(answer instanceof ApiError)) {
     recordChange({ ...change, item: answer });
     editQueue((queue) => finish(queue, change, change.action === 'add' ? answer : undefined));
-  } else if (answer.transient) {
+  } else if (isUnanswered(answer)) {
     retryAt = Date.now() + (answer.retryAfterSeconds ?? RETRY_SECONDS) * 1000;
     return false;
   } else {
