@@ -43,7 +43,7 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
     <Sheet title={words.title} onClose={onClose}>
       {error && <AlertText text={t(`errors.${error.code}`)} />}
       <Button
-        icon="play-forward"
+        icon="time-outline"
         label={words.play}
         busy={isPending && running === playNextGames}
         onPress={() => run(playNextGames)}

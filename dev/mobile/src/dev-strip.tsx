@@ -25,7 +25,7 @@ export function DevStrip() {
         <Text {...small} color={code ? 'text' : 'muted'} numberOfLines={1} style={styles.note}>
           {code ?? (sample && words.sample)}
         </Text>
-        <Icon name="construct-outline" size={12} />
+        <Icon name="options-outline" size={12} />
         <Text {...small}>{words.title}</Text>
       </Touchable>
       {open && <DevPanel onClose={() => setOpen(false)} />}

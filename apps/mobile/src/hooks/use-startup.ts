@@ -1,11 +1,8 @@
-import { Oswald_400Regular } from '@expo-google-fonts/oswald/400Regular';
-import { Oswald_500Medium } from '@expo-google-fonts/oswald/500Medium';
-import { Oswald_600SemiBold } from '@expo-google-fonts/oswald/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { icons, medium, regular, semibold } from '../constants/font-files';
 import { FONTS } from '../constants/typography';
 import { followDeviceState } from '../services/device-state';
 import { queryClient } from '../services/query-client';
@@ -13,10 +10,10 @@ import { storesRestored } from '../store/persisted-store';
 import { useServices } from './use-services';
 
 const FONT_FILES = {
-  [FONTS.regular]: Oswald_400Regular,
-  [FONTS.medium]: Oswald_500Medium,
-  [FONTS.semibold]: Oswald_600SemiBold,
-  ...Ionicons.font,
+  [FONTS.regular]: regular,
+  [FONTS.medium]: medium,
+  [FONTS.semibold]: semibold,
+  [FONTS.icons]: icons,
 };
 
 /** Starts the app, and holds the splash screen until fonts, stores and cache have been read. */

@@ -5,11 +5,11 @@ import { Icon } from '../../components/ui/icon';
 import { useT } from '../../hooks/use-t';
 
 const TABS = [
-  { route: 'index', name: 'picks', icon: 'flame' },
-  { route: 'trends', name: 'trends', icon: 'trending-up' },
-  { route: 'games', name: 'games', icon: 'calendar' },
-  { route: 'research', name: 'research', icon: 'stats-chart' },
-  { route: 'saved', name: 'saved', icon: 'bookmark' },
+  { route: 'index', name: 'picks', icon: 'flame', idleIcon: 'flame-outline' },
+  { route: 'trends', name: 'trends', icon: 'trending-up', idleIcon: 'trending-up-outline' },
+  { route: 'games', name: 'games', icon: 'calendar', idleIcon: 'calendar-outline' },
+  { route: 'research', name: 'research', icon: 'stats-chart', idleIcon: 'stats-chart-outline' },
+  { route: 'saved', name: 'saved', icon: 'bookmark', idleIcon: 'bookmark-outline' },
 ] as const;
 
 export default function TabsLayout() {
@@ -19,7 +19,7 @@ export default function TabsLayout() {
     <>
       <TabsHeader />
       <Tabs screenOptions={tabBar}>
-        {TABS.map(({ route, name, icon }) => (
+        {TABS.map(({ route, name, icon, idleIcon }) => (
           <Tabs.Screen
             key={route}
             name={route}
@@ -28,7 +28,7 @@ export default function TabsLayout() {
               tabBarAccessibilityLabel: t(`tabs.${name}`),
               tabBarIcon: ({ focused }) => (
                 <Icon
-                  name={focused ? icon : `${icon}-outline`}
+                  name={focused ? icon : idleIcon}
                   size={24}
                   color={focused ? 'text' : 'muted'}
                 />

@@ -1,0 +1,1 @@
+module.exports = require('@overline/mobile/babel.config.cjs');
