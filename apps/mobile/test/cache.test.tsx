@@ -51,6 +51,9 @@ test('a second launch shows the cached answer without waiting for the server', a
 
   act(() => setOnline(false));
   expect(screen.getByText('Offline · Last updated 1:00 PM ET')).toBeOnTheScreen();
+
+  setOnline(true, { announced: false });
+  await waitFor(() => expect(screen.queryAllByText(/^Offline/).length).toBe(0));
 });
 
 test('the last good answer outlives a failure, and a restart after it', async () => {

@@ -2,7 +2,7 @@ import type { Call, RequestOf, ResponseOf } from '@overline/core/api/call';
 import { MINUTE } from '@overline/core/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { callQuery, isForPresentUser } from '../services/query-client';
+import { callQuery } from '../services/query-client';
 import { useSession } from '../store/session';
 import { useAudience } from './use-access';
 
@@ -11,8 +11,6 @@ const FLEETING = { meta: { persist: false }, gcTime: 5 * MINUTE };
 
 interface Options {
   enabled?: boolean;
-  /** Shows the last input's answer until the new one arrives. */
-  keepPrevious?: boolean;
   /** Milliseconds between fetches while the screen is in front. */
   refetchInterval?: number;
   /** False for answers not worth keeping on the phone, such as a typed search's. */
@@ -23,7 +21,7 @@ interface Options {
 export function useCall<C extends Call>(
   call: C,
   input: RequestOf<C>,
-  { enabled = true, keepPrevious = false, refetchInterval, persist = true }: Options = {},
+  { enabled = true, refetchInterval, persist = true }: Options = {},
 ): UseQueryResult<ResponseOf<C>> {
   const audience = useAudience(call.access);
   const allowed = useSession(({ token }) => call.access !== 'account' || token !== null);
@@ -32,8 +30,6 @@ export function useCall<C extends Call>(
     ...(!persist && FLEETING),
     enabled: enabled && allowed,
     subscribed: useIsFocused(),
-    placeholderData: (answer, query) =>
-      keepPrevious && query && isForPresentUser(query) ? answer : undefined,
     refetchInterval: ({ state }) =>
       state.data && state.error?.transient ? RECOVERY_INTERVAL : refetchInterval,
   });

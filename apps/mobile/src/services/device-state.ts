@@ -1,9 +1,16 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { AppState } from 'react-native';
+import { onTick } from './ticks';
 
-function noteNetwork({ isConnected }: NetworkState): void {
-  onlineManager.setOnline(isConnected !== false);
+/** Android reports a kind of network that it cannot name as not connected. */
+function noteNetwork({ isConnected, type }: NetworkState): void {
+  onlineManager.setOnline(isConnected !== false || type === NetworkStateType.UNKNOWN);
 }
 
 /** Where the state cannot be read, calls are tried. */
@@ -20,7 +27,10 @@ export function followDeviceState(): () => void {
     // A suspended app hears of no changes.
     if (state === 'active') readNetwork();
   });
+  // iOS reports a reading that timed out as offline, and no change would follow to correct it.
+  const stopChecking = onTick(() => onlineManager.isOnline() || readNetwork());
   return () => {
+    stopChecking();
     network.remove();
     app.remove();
   };

@@ -1,6 +1,7 @@
 import type { Notice } from '@overline/core/api/notices';
 
 export interface Push {
+  /** Called at each return to the app, so it may prompt only while the user has yet to answer. */
   requestPermission(): Promise<'granted' | 'denied'>;
   /** This phone's address at the vendor, or null with no vendor. */
   getToken(): Promise<string | null>;

@@ -6,6 +6,7 @@ const stores = new Set<any>();
 const device = { isConnected: true, path: '/' };
 
 export const network = {
+  NetworkStateType: { UNKNOWN: 'UNKNOWN' },
   getNetworkStateAsync: async () => device,
   addNetworkStateListener(listener: (state: object) => void) {
     networkListeners.add(listener);
@@ -32,9 +33,9 @@ function create(initializer?: unknown) {
 
 export const zustand = { ...realZustand, create };
 
-export function setOnline(isConnected: boolean) {
+export function setOnline(isConnected: boolean, { announced = true } = {}) {
   device.isConnected = isConnected;
-  networkListeners.forEach((listener) => listener(device));
+  if (announced) networkListeners.forEach((listener) => listener(device));
 }
 
 export function setOpeningPath(path: string) {

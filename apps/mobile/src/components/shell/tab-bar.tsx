@@ -1,5 +1,5 @@
 import { BlurView } from 'expo-blur';
-import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'expo-glass-effect';
 import type { BottomTabBarButtonProps, BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,8 @@ function Background() {
   const { scheme, colors } = useTheme();
   const fill = StyleSheet.absoluteFill;
   if (Platform.OS === 'android') return <View style={[fill, { backgroundColor: colors.page }]} />;
-  if (isLiquidGlassAvailable()) return <GlassView colorScheme={scheme} style={fill} />;
+  if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable())
+    return <GlassView colorScheme={scheme} style={fill} />;
   return (
     <BlurView tint={scheme} intensity={80} style={fill}>
       <View style={[fill, { backgroundColor: `${colors.page}b0` }]} />

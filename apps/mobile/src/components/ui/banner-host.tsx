@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useColumn } from '../../hooks/use-column';
@@ -66,6 +66,7 @@ export function BannerHost() {
   const { scheme } = useTheme();
   const { gutter } = useColumn();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
   const banners = useBanners((state) => state.banners);
   if (!banners.length) return null;
 
@@ -82,12 +83,13 @@ export function BannerHost() {
   // iOS draws modal screens above the app's own views.
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {stack}
+      <View style={[styles.frame, { height }]}>{stack}</View>
     </FullWindowOverlay>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  frame: { pointerEvents: 'box-none' },
   stack: { position: 'absolute', gap: SPACE.sm, pointerEvents: 'box-none' },
   banner: {
     flexDirection: 'row',

@@ -31,7 +31,7 @@ export function Locked({ text, unlockLabel, onUnlock, children }: Props) {
       </BlurTargetView>
       <BlurView
         blurTarget={target}
-        blurMethod="dimezisBlurView"
+        blurMethod="dimezisBlurViewSdk31Plus"
         tint={scheme}
         intensity={36}
         style={StyleSheet.absoluteFill}

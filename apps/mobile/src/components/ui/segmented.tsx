@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { PILL_HEIGHT, RADIUS, SPACE, TOUCH } from '../../constants/layout';
-import { FONT_SCALE, TYPE } from '../../constants/typography';
+import { FONT_SCALE, SHRINKABLE, TYPE } from '../../constants/typography';
 import { makeStyles, useTheme } from '../../hooks/use-theme';
 import { useTransitionStyle } from '../../hooks/use-transition-style';
 import type { Choice } from './choice';
@@ -81,5 +81,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.text,
   },
   part: { flex: 1, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.pill },
-  label: { ...TYPE.control, textAlign: 'center' },
+  label: { ...TYPE.control, ...SHRINKABLE, textAlign: 'center' },
 }));

@@ -4,8 +4,9 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -51,6 +52,10 @@ export function Sheet({ title, onClose, children }: Props) {
   const t = useT();
   const insets = useSafeAreaInsets();
   const { gutter } = useColumn();
+  const navigation = useNavigation();
+  useEffect(() => Keyboard.dismiss(), []);
+  // A banner, a link or a refused save can open another screen, which the modal would cover.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
   return (
     <Modal
       transparent

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { FONT_SCALE, TYPE, type TextVariant } from '../../constants/typography';
+import { FONT_SCALE, SHRINKABLE, TYPE, type TextVariant } from '../../constants/typography';
 import { makeStyles } from '../../hooks/use-theme';
 
 interface Props extends TextProps {
@@ -25,7 +25,13 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={FONT_SCALE.flowing}
-      style={[variants[variant], inks[color], align && alignments[align], style]}
+      style={[
+        variants[variant],
+        inks[color],
+        align && alignments[align],
+        style,
+        props.adjustsFontSizeToFit && SHRINKABLE,
+      ]}
       {...props}
     />
   );

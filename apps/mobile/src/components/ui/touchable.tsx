@@ -26,7 +26,8 @@ function selectedState(role: Role): string {
 export function Touchable({ role = 'button', label, selected, disabled, style, ...props }: Props) {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, and would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [

@@ -1,6 +1,6 @@
 import { clamp, lineLimits, roundLine } from '@overline/core/chart/lines';
-import { selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
+import { playHaptic } from '../../services/haptics';
 import type { ChartStore } from './chart-store';
 import { useChartStore } from './use-chart';
 
@@ -10,8 +10,7 @@ function lineMover(store: ChartStore) {
     const line = clamp(roundLine(value), lineLimits(terms.market));
     if (line === terms.line) return;
     choose({ line });
-    // A phone without a haptic engine refuses, and the line has still moved.
-    selectionAsync().catch(() => undefined);
+    playHaptic('step');
   };
   return { moveTo, moveBy: (change: number) => moveTo(store.getState().terms.line + change) };
 }

@@ -1,10 +1,10 @@
 import { hasRoom } from '@overline/core/accounts/gating';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { impactAsync } from 'expo-haptics';
 import { editQueue, ownQueue } from '../../store/save-queue';
 import { sportsUnlockedNow, useSession } from '../../store/session';
 import { signInThen } from '../account/sign-in-errand';
+import { playHaptic } from '../haptics';
 import { keyOf, kindOf, withSport, type Item } from './items';
 import { openLimitPaywall } from './limit';
 import { cachedItems, loadList } from './lists';
@@ -19,7 +19,7 @@ function add(item: Item): void {
     return openLimitPaywall(item);
   editQueue((queue) => enqueue(queue, { id: randomUUID(), action: 'add', item, held: false }));
   confirmAdded(item, onlineManager.isOnline());
-  impactAsync().catch(() => undefined);
+  playHaptic('save');
 }
 
 /** An account that has just signed in may have no place left, which its list will tell. */
