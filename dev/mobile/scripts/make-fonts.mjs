@@ -26,9 +26,7 @@ async function cut(name, path, characters) {
 
 /** Icons that are quoted on a line with "icon" or "name". The compiler refuses any that is missed. */
 async function iconsInUse() {
-  const paths = (await readdir(SOURCE, { recursive: true })).filter((path) =>
-    path.endsWith('.tsx'),
-  );
+  const paths = (await readdir(SOURCE, { recursive: true })).filter((path) => /\.tsx?$/.test(path));
   const files = await Promise.all(paths.map((path) => readFile(new URL(path, SOURCE))));
   const code = files
     .join('\n')

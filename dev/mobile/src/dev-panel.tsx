@@ -30,7 +30,6 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
     isPending,
     error,
   } = useMutation({
-    networkMode: 'always',
     mutationFn: async (command: () => void | Promise<void>) => command(),
     onSuccess: onClose,
   });

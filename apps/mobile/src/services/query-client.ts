@@ -15,8 +15,12 @@ declare module '@tanstack/react-query' {
 export const CACHE_LIFE = 14 * DAY;
 
 export const queryClient = new QueryClient({
-  // No silent retries: a failure shows at once, with the cached copy or a way to try again.
-  defaultOptions: { queries: { staleTime: 30_000, gcTime: CACHE_LIFE, retry: false } },
+  defaultOptions: {
+    // No silent retries: a failure shows at once, with the cached copy or a way to try again.
+    queries: { staleTime: 30_000, gcTime: CACHE_LIFE, retry: false },
+    // Offline, an action fails at once instead of running later, unasked.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
 });
 
 /** Whom an answer is for. A tiered answer is for a plan too, so it is hidden when the plan ends. */

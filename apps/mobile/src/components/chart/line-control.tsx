@@ -2,7 +2,6 @@ import { LINE_STEP, lineLimits } from '@overline/core/chart/lines';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useLineMover } from '../../hooks/chart/use-line-mover';
@@ -11,7 +10,7 @@ import { AlertText } from '../ui/alert-text';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/row';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { LineField } from './line-field';
 import { LineSlider } from './line-slider';
@@ -33,8 +32,6 @@ function Step({ way }: { way: 'lower' | 'raise' }) {
     />
   );
 }
-
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 /** Names the line that the chart began with, and leads back to it. */
 function HomeLine() {

@@ -3,7 +3,6 @@ import { filteredGames, hasUsage, type ChartFilters } from '@overline/core/chart
 import { shortName } from '@overline/core/names';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import { useChoose, useSample, type SampleProps } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
 import { useT } from '../../hooks/use-t';
@@ -12,7 +11,7 @@ import { StatusBadge } from '../ui/badge';
 import { ListRow } from '../ui/list-row';
 import { Row } from '../ui/row';
 import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 const USAGE_STEPS = { nba: [15, 20, 25, 30, 35], nfl: [10, 20, 30, 45, 60] };
@@ -26,8 +25,6 @@ interface OptionProps extends SampleProps {
   off: ChartFilters;
   grow?: boolean;
 }
-
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 /** A filter, with the number of games that it would leave. */
 function FilterOption({ sample, choose, text, label, selected, on, off, grow }: OptionProps) {

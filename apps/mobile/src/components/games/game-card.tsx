@@ -2,7 +2,6 @@ import type { Matchup } from '@overline/core/api/games';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import { useGameWords, type TeamSide } from '../../hooks/games/use-game-words';
 import { useFormat } from '../../hooks/use-format';
 import { hrefs } from '../../navigation/hrefs';
@@ -11,10 +10,8 @@ import { Disc } from '../ui/disc';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
 import { Skeleton } from '../ui/skeleton';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 import { STATE_COLORS } from './state-colors';
-
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 function Crest({ team, lost }: TeamSide) {
   return (

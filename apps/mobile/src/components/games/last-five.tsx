@@ -4,7 +4,6 @@ import { teamById } from '@overline/core/teams/teams';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import { resultOf, scoreOf } from '../../format/results';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
@@ -12,12 +11,11 @@ import { hrefs } from '../../navigation/hrefs';
 import { Disc } from '../ui/disc';
 import { Row } from '../ui/row';
 import { Section, SectionNote } from '../ui/section';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { ResultMark } from './result-mark';
 
 const GAMES = 5;
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 function Result({ game }: { game: LogEntry }) {
   const t = useT();

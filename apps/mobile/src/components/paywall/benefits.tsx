@@ -1,6 +1,7 @@
 import { SPORTS, type Sport } from '@overline/core/sports';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { sportWord } from '../../format/sports';
 import { useT } from '../../hooks/use-t';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
@@ -41,7 +42,7 @@ export function Benefits({ sports }: { sports: readonly Sport[] }) {
         lines={[...BENEFITS, 'sports' as const].map((key) => t(`plans.benefits.both.${key}`))}
       />
     );
-  const name = (sport: Sport) => ({ sport: t(`sports.${sport}.long`).toLowerCase() });
+  const name = (sport: Sport) => ({ sport: sportWord(t, sport) });
   return (
     <CheckList
       lines={BENEFITS.map((key) => t(`plans.benefits.single.${key}`, name(own)))}

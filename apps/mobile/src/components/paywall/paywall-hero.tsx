@@ -3,6 +3,7 @@ import type { Sport } from '@overline/core/sports';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
+import { sportWord } from '../../format/sports';
 import { useT } from '../../hooks/use-t';
 import type { PaywallReason } from '../../navigation/hrefs';
 import { Mark } from '../ui/mark';
@@ -28,7 +29,7 @@ interface Props {
 export function PaywallHero({ reason, uncovered }: Props) {
   const t = useT();
   const tall = useWindowDimensions().height >= ROOM_FOR_MARK;
-  const sport = uncovered && t(`sports.${uncovered}.long`).toLowerCase();
+  const sport = uncovered && sportWord(t, uncovered);
   return (
     <View style={styles.hero}>
       {tall && <Mark size={44} />}

@@ -2,16 +2,13 @@ import { PLANS, type PlanId } from '@overline/core/accounts/plans';
 import { groupBy } from '@overline/core/collections';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import type { PlanOffer } from '../../hooks/plans/use-plan-offers';
 import { useT } from '../../hooks/use-t';
 import { makeStyles } from '../../hooks/use-theme';
 import { Icon } from '../ui/icon';
 import { Skeleton } from '../ui/skeleton';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 interface Choosing {
   selected: PlanId;

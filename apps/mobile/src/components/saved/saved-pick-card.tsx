@@ -1,31 +1,24 @@
 import type { SavedPick } from '@overline/core/api/saved';
-import { shownState } from '@overline/core/league/game';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { finalFigure, isMargin } from '../../format/saved';
+import { useShownState } from '../../hooks/games/use-shown-state';
 import { useFormat } from '../../hooks/use-format';
-import { useNow } from '../../hooks/use-now';
 import { useT } from '../../hooks/use-t';
 import { chartHref } from '../../navigation/chart-href';
+import { RESULT_LOOKS } from '../picks/result-looks';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
 import { Text } from '../ui/text';
 import { KeptCard, type KeptProps } from './kept-card';
 import { ResultBar } from './result-bar';
 
-const LOOKS = {
-  pending: { color: 'muted', icon: 'time-outline' },
-  hit: { color: 'green', icon: 'checkmark-circle' },
-  miss: { color: 'red', icon: 'close-circle' },
-  void: { color: 'muted', icon: 'remove-circle' },
-} as const;
-
-type Progress = ReturnType<typeof shownState>;
+type Progress = ReturnType<typeof useShownState>;
 
 function Result({ pick, progress }: { pick: SavedPick; progress: Progress }) {
   const t = useT();
-  const { color, icon } = LOOKS[pick.state];
+  const { color, icon } = RESULT_LOOKS[pick.state];
 
   function label(): string {
     if (pick.voidReason) return t(`voidReasons.${pick.voidReason}`);
@@ -56,7 +49,7 @@ export function SavedPickCard(props: KeptProps<SavedPick> & { singledOut: boolea
   const format = useFormat();
   const pick = props.item;
   const { game, actual, line } = pick;
-  const progress = shownState(game.state, Date.parse(game.startAt), useNow());
+  const progress = useShownState(game);
   const started = progress !== 'scheduled';
   return (
     <KeptCard
@@ -82,7 +75,7 @@ export function SavedPickCard(props: KeptProps<SavedPick> & { singledOut: boolea
         <Result pick={pick} progress={progress} />
       </Row>
       {actual !== null && line > 0 && !isMargin(pick) && (
-        <ResultBar actual={actual} line={line} color={LOOKS[pick.state].color} />
+        <ResultBar actual={actual} line={line} color={RESULT_LOOKS[pick.state].color} />
       )}
     </KeptCard>
   );

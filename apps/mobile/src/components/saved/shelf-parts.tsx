@@ -3,6 +3,7 @@ import { otherSport } from '@overline/core/sports';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { sportWord } from '../../format/sports';
 import type { Shelf } from '../../hooks/saved/use-shelf';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
@@ -59,7 +60,7 @@ export function OtherSport({ kind, sport: shown, elsewhere: count }: Props) {
     <Touchable onPress={() => setSport(sport)} style={styles.other}>
       <Icon name="swap-horizontal" size={16} color="muted" />
       <Text variant="caption" color="muted">
-        {t(`saved.${kind}.elsewhere`, { count, sport: t(`sports.${sport}.long`).toLowerCase() })}
+        {t(`saved.${kind}.elsewhere`, { count, sport: sportWord(t, sport) })}
       </Text>
       <Icon name="chevron-forward" size={12} color="muted" />
     </Touchable>
@@ -69,7 +70,7 @@ export function OtherSport({ kind, sport: shown, elsewhere: count }: Props) {
 export function EmptyShelf({ kind, sport, elsewhere }: Props) {
   const t = useT();
   const title = elsewhere
-    ? t(`saved.${kind}.emptyInSport`, { sport: t(`sports.${sport}.long`).toLowerCase() })
+    ? t(`saved.${kind}.emptyInSport`, { sport: sportWord(t, sport) })
     : t(`saved.${kind}.emptyTitle`);
   return (
     <EmptyState icon={ICONS[kind]} title={title} text={t(`saved.${kind}.empty`)}>

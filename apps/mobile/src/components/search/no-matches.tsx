@@ -1,4 +1,5 @@
 import type { Sport } from '@overline/core/sports';
+import { sportWord } from '../../format/sports';
 import type { PlayerSearch } from '../../hooks/search/use-player-search';
 import { useT } from '../../hooks/use-t';
 import { Button } from '../ui/button';
@@ -8,7 +9,7 @@ import { EmptyState } from '../ui/empty-state';
 export function NoMatches({ search: { sport, offline, elsewhere } }: { search: PlayerSearch }) {
   const t = useT();
   const count = elsewhere.players.length;
-  const named = (key: Sport) => ({ sport: t(`sports.${key}.long`).toLowerCase() });
+  const named = (key: Sport) => ({ sport: sportWord(t, key) });
   const advice = t(offline ? 'search.offline' : 'search.advice');
   return (
     <EmptyState

@@ -1,14 +1,13 @@
 import type { GameRef, PlayerRef, PricedPlayer } from '@overline/core/api/common';
 import { teamById } from '@overline/core/teams/teams';
 import { StyleSheet, View } from 'react-native';
-import { FONT_SCALE } from '../../constants/typography';
 import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
 import { StatusBadge } from '../ui/badge';
 import { Disc } from '../ui/disc';
 import { ListRow } from '../ui/list-row';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 
 /** Football's labels are longer, so fewer of its lines fit. */
 const LINES_SHOWN = { nba: 3, nfl: 2 };
@@ -19,8 +18,6 @@ interface Props {
   player: ListedPlayer;
   onPress: () => void;
 }
-
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 /** A player with his main lines and, where it is given, his next game. */
 export function PlayerRow({ player, onPress }: Props) {

@@ -20,8 +20,6 @@ interface Props {
   search: PlayerSearch;
   title: string;
   header?: ReactNode;
-  /** Stays above the search field. */
-  pinned?: ReactNode;
   autoFocus?: boolean;
 }
 
@@ -75,18 +73,13 @@ function SlateHeading({ players = [] }: { players?: readonly ListedPlayer[] }) {
 }
 
 /** The search field over its matches, or over recent searches and the players who play next. */
-export function PlayersPage({ search, pinned, autoFocus, ...screen }: Props) {
+export function PlayersPage({ search, autoFocus, ...screen }: Props) {
   const t = useT();
   const { sport, typed, query, players, open } = search;
   return (
     <ListScreen<ListedPlayer>
       {...screen}
-      pinned={
-        <>
-          {pinned}
-          <SearchField search={search} autoFocus={autoFocus} />
-        </>
-      }
+      pinned={<SearchField search={search} autoFocus={autoFocus} />}
       above={
         !typed && (
           <>

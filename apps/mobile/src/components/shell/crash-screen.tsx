@@ -1,6 +1,7 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps } from 'expo-router';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
+import { openTab } from '../../navigation/open-tab';
 import { dropUnshownAnswers } from '../../services/query-client';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -15,7 +16,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   }
 
   function leave() {
-    router.dismissTo(hrefs.picks());
+    openTab(hrefs.picks());
     // A tab stays mounted, and would otherwise still show this on the next visit.
     tryAgain();
   }

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { RADIUS } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import type { DayRecord } from '../../hooks/picks/use-track-record';
 import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
@@ -11,7 +10,7 @@ import { useTheme } from '../../hooks/use-theme';
 import { boxesPath } from '../picks/card/chart-layout';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
-import { Text } from '../ui/text';
+import { fitted, Text } from '../ui/text';
 
 const HEIGHT = 116;
 const PADDING = 6;
@@ -37,7 +36,6 @@ function layOutDays(days: readonly DayRecord[], width: number) {
 
 function DayLabels({ days, chosen }: Omit<Props, 'onChoose'>) {
   const format = useFormat();
-  const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
   return (
     <Row gap={0} aria-hidden>
       {days.map((day) => (

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { BREAKDOWNS, PERIODS, type TrackRecord } from '../../hooks/picks/use-track-record';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
+import { openTab } from '../../navigation/open-tab';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Segmented } from '../ui/segmented';
@@ -17,7 +17,7 @@ function NoResults({ record: { query, change } }: { record: TrackRecord }) {
       {query.data?.season.days.length ? (
         <Button label={t('record.seeSeason')} onPress={() => change({ period: 'season' })} />
       ) : (
-        <Button label={t('trouble.goToPicks')} onPress={() => router.dismissTo(hrefs.picks())} />
+        <Button label={t('trouble.goToPicks')} onPress={() => openTab(hrefs.picks())} />
       )}
     </EmptyState>
   );

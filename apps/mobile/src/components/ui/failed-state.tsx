@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useOnline } from '../../hooks/use-online';
 import { useT } from '../../hooks/use-t';
 import { hrefs } from '../../navigation/hrefs';
+import { openTab } from '../../navigation/open-tab';
 import type { FailureCode } from '../../services/api-error';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -10,7 +10,7 @@ export function NotFoundState() {
   const t = useT();
   return (
     <EmptyState icon="map-outline" title={t('trouble.notFoundTitle')} text={t('trouble.notFound')}>
-      <Button label={t('trouble.goToPicks')} onPress={() => router.dismissTo(hrefs.picks())} />
+      <Button label={t('trouble.goToPicks')} onPress={() => openTab(hrefs.picks())} />
     </EmptyState>
   );
 }

@@ -2,12 +2,11 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACE, TOUCH } from '../../constants/layout';
-import { FONT_SCALE } from '../../constants/typography';
 import { useColumn } from '../../hooks/use-column';
 import { makeStyles } from '../../hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './row';
-import { Text } from './text';
+import { fitted, Text } from './text';
 import { Touchable } from './touchable';
 
 export interface Figure {
@@ -23,7 +22,6 @@ export interface Figure {
 
 /** In a narrower column, long spaced labels would touch the dividers. */
 const ROOM_FOR_SPACING = 360;
-const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
 
 function Cell({ value, label, color, quiet, icon, onPress }: Figure) {
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Choice, Option } from './choice';
-import { Icon } from './icon';
 import { ListRow } from './list-row';
+import { RadioMark } from './radio-mark';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -36,11 +36,7 @@ export function OptionSheet<Value>({ title, options, value, onChange, onClose }:
               right={
                 <>
                   {option.note ? <Text color="muted">{option.note}</Text> : null}
-                  <Icon
-                    name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={22}
-                    color={selected ? 'text' : 'muted'}
-                  />
+                  <RadioMark selected={selected} />
                 </>
               }
               onPress={() => {

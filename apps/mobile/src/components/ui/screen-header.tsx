@@ -14,11 +14,10 @@ interface Props {
   middle?: ReactNode;
   /** A cross in place of the arrow back. */
   modal?: boolean;
-  right?: ReactNode;
 }
 
 /** The header of a pushed or modal screen. */
-export function ScreenHeader({ title, middle, modal, right }: Props) {
+export function ScreenHeader({ title, middle, modal }: Props) {
   const t = useT();
   const back = useBack();
   const { top } = useSafeAreaInsets();
@@ -47,7 +46,7 @@ export function ScreenHeader({ title, middle, modal, right }: Props) {
           <View style={styles.centred}>{middle}</View>
         )}
       </View>
-      <View style={styles.end}>{right}</View>
+      <View style={styles.end} />
     </View>
   );
 }

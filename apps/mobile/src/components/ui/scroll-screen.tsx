@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { COLUMN, STACK_GAP } from '../../constants/layout';
 import { useScrolling } from '../../hooks/use-scrolling';
@@ -9,20 +9,12 @@ interface Props extends ScreenProps {
   refreshable?: boolean;
   /** The space between children. */
   gap?: number;
-  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
-export function ScrollScreen({
-  refreshable = false,
-  gap = STACK_GAP,
-  scrollRef,
-  children,
-  ...screen
-}: Props) {
+export function ScrollScreen({ refreshable = false, gap = STACK_GAP, children, ...screen }: Props) {
   const { props, padding } = useScrolling({ refreshable, hasFooter: !!screen.footer });
-  const ownRef = useRef<ScrollView>(null);
-  const ref = scrollRef ?? ownRef;
+  const ref = useRef<ScrollView>(null);
   useScrollToTop(ref);
   return (
     <Screen {...screen}>

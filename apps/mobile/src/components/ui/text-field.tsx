@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../../constants/layout';
 import { FONT_SCALE, FONTS } from '../../constants/typography';
@@ -16,7 +16,6 @@ interface Props extends Omit<ComponentProps<typeof TextInput>, 'onFocus' | 'onBl
   right?: ReactNode;
   /** Large, spaced and centred, for a few digits. */
   digits?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, error, icon, right, digits, ...props }: Props) {

@@ -20,6 +20,9 @@ const useInks = makeStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
 
+/** The props of text that is centred in a fixed space. */
+export const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
+
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props) {
   const inks = useInks();
   return (

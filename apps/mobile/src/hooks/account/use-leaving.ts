@@ -7,13 +7,11 @@ import { flushQueue } from '../../services/saved/replay';
 export function useLeaving() {
   const [question, setQuestion] = useState<'signOut' | 'delete'>();
   const close = () => setQuestion(undefined);
-  const attempt = { networkMode: 'always', gcTime: 0 } as const;
   const flushing = useMutation({
-    ...attempt,
     mutationFn: flushQueue,
     onSuccess: (unsent) => (unsent ? setQuestion('signOut') : leaveAccount()),
   });
-  const erasing = useMutation({ ...attempt, mutationFn: eraseAccount, onSuccess: close });
+  const erasing = useMutation({ mutationFn: eraseAccount, onSuccess: close });
 
   return {
     question,

@@ -19,11 +19,7 @@ export function useSignIn() {
   const [sentTo, setSentTo] = useState<string>();
   const [problem, setProblem] = useState<SignInProblem>();
   const [resendIn, startCountdown] = useCountdown();
-  const attempt = {
-    networkMode: 'always',
-    gcTime: 0,
-    onMutate: () => setProblem(undefined),
-  } as const;
+  const attempt = { onMutate: () => setProblem(undefined) };
 
   function awaitCode(address: string, seconds: number) {
     setSentTo(address);

@@ -5,11 +5,11 @@ import type { Sport } from '@overline/core/sports';
 import { teamById } from '@overline/core/teams/teams';
 import { useMemo } from 'react';
 import { resultText } from '../../format/results';
+import { isMargin } from '../../format/saved';
 import type { Translate } from '../../locales/translate';
 import { useFormat, type Format } from '../use-format';
 import { useT } from '../use-t';
 
-const isMargin = (market: Market) => market === 'spread' || market === 'moneyline';
 const isMarket = (key: string): key is Market => key in MARKETS;
 
 function chartWords(t: Translate, format: Format) {
@@ -17,7 +17,7 @@ function chartWords(t: Translate, format: Format) {
   const name = (market: Market) =>
     MARKETS[market].parts.length > 1 ? unit(market) : t(`markets.${market}.long`);
   const value = (market: Market, figure: number) =>
-    isMargin(market) ? format.odds(figure) : format.line(figure);
+    isMargin({ market }) ? format.odds(figure) : format.line(figure);
   return {
     /** "PTS". */
     unit,
@@ -27,7 +27,7 @@ function chartWords(t: Translate, format: Format) {
     value,
     /** "Points: 27", "Margin: +7". */
     namedValue: (market: Market, figure: number) =>
-      `${isMargin(market) ? t('chart.margin') : name(market)}: ${value(market, figure)}`,
+      `${isMargin({ market }) ? t('chart.margin') : name(market)}: ${value(market, figure)}`,
     /** "24.5", or a spread's "+3.5". */
     line: (market: Market, line: number) =>
       market === 'spread' ? format.spread(line) : format.line(line),

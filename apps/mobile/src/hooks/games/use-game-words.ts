@@ -1,11 +1,11 @@
 import type { Matchup } from '@overline/core/api/games';
-import { shownState, spreadFor } from '@overline/core/league/game';
+import { spreadFor } from '@overline/core/league/game';
 import { judge } from '@overline/core/samples/hit-rate';
 import { teamById } from '@overline/core/teams/teams';
 import type { Translate } from '../../locales/translate';
 import { useFormat, type Format } from '../use-format';
-import { useNow } from '../use-now';
 import { useT } from '../use-t';
+import { useShownState } from './use-shown-state';
 
 /** "BUF −2.5", by the favorite. */
 function spreadWords({ homeSpread, homeId, awayId }: Matchup, t: Translate, format: Format) {
@@ -64,7 +64,7 @@ const spoken = ({ team, score, record }: TeamSide) => `${team.name} ${score ?? `
 export function useGameWords(game: Matchup) {
   const t = useT();
   const format = useFormat();
-  const state = shownState(game.state, Date.parse(game.startAt), useNow());
+  const state = useShownState(game);
   const start = game.timeKnown ? format.time(game.startAt) : t('common.timeTbd');
   const away = sideOf(game, 'away', format);
   const home = sideOf(game, 'home', format);

@@ -15,8 +15,6 @@ interface Action {
 export function useStoreAction() {
   const { billing } = useServices();
   const { mutate, reset, data, isPending, variables } = useMutation({
-    networkMode: 'always',
-    gcTime: 0,
     mutationFn: ({ work, account }: Action & { account: Account }) =>
       work(account).catch((): StoreResult => 'storeFailed'),
   });

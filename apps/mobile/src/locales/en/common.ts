@@ -3,7 +3,6 @@ export const common = {
   common: {
     all: 'All',
     back: 'Back',
-    cancel: 'Cancel',
     close: 'Close',
     continue: 'Continue',
     clear: 'Clear %{name}',

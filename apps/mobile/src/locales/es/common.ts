@@ -5,7 +5,6 @@ export const common: Translation<typeof english> = {
   common: {
     all: 'Todo',
     back: 'Atrás',
-    cancel: 'Cancelar',
     close: 'Cerrar',
     continue: 'Continuar',
     clear: 'Quitar %{name}',

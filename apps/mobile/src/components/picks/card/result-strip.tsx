@@ -9,13 +9,14 @@ import type { Translate } from '../../../locales/translate';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { RESULT_LOOKS } from '../result-looks';
 
 const LOOKS = {
   live: { icon: 'radio-outline', color: 'text', word: 'gameStates.live' },
   awaiting: { icon: 'hourglass-outline', color: 'muted', word: 'gameStates.awaiting' },
-  hit: { icon: 'checkmark-circle', color: 'green', word: 'pickStates.hit' },
-  miss: { icon: 'close-circle', color: 'red', word: 'pickStates.miss' },
-  void: { icon: 'remove-circle', color: 'muted', word: 'pickStates.void' },
+  hit: { ...RESULT_LOOKS.hit, word: 'pickStates.hit' },
+  miss: { ...RESULT_LOOKS.miss, word: 'pickStates.miss' },
+  void: { ...RESULT_LOOKS.void, word: 'pickStates.void' },
 } as const;
 
 function finalFigure({ market, actual }: RankedPick, t: Translate): string | null {

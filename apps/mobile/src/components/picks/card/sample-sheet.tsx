@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColumn } from '../../../hooks/use-column';
 import { useFormat } from '../../../hooks/use-format';
 import { useT } from '../../../hooks/use-t';
-import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { RadioMark } from '../../ui/radio-mark';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { cardFigures } from './figures';
@@ -38,13 +38,7 @@ function WindowRow({ card, window, selected, onPress }: RowProps) {
         values.length > 0 && t('picks.sample.average', { value: format.average(mean(values)) }),
         rate.pushes > 0 && t('picks.sample.pushes', { count: rate.pushes }),
       )}
-      left={
-        <Icon
-          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={22}
-          color={selected ? 'text' : 'muted'}
-        />
-      }
+      left={<RadioMark selected={selected} />}
       right={
         <>
           {values.length > 0 && (

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { PropChoices } from '../../../hooks/picks/use-prop-choices';
 import { useT } from '../../../hooks/use-t';
 import { hrefs } from '../../../navigation/hrefs';
+import { openTab } from '../../../navigation/open-tab';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 
@@ -15,7 +15,7 @@ export function NoProps({ choices: { filtered, clear } }: { choices: PropChoices
     );
   return (
     <EmptyState icon="time-outline" title={t('picks.wait.noLines')} text={t('props.noLines')}>
-      <Button label={t('common.seeGames')} onPress={() => router.dismissTo(hrefs.games())} />
+      <Button label={t('common.seeGames')} onPress={() => openTab(hrefs.games())} />
     </EmptyState>
   );
 }

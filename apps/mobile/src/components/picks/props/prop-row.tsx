@@ -5,7 +5,6 @@ import { WINDOWS } from '@overline/core/samples/sample';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/layout';
-import { FONT_SCALE } from '../../../constants/typography';
 import type { CardActions } from '../../../hooks/picks/use-card-actions';
 import { useFormat } from '../../../hooks/use-format';
 import { useT } from '../../../hooks/use-t';
@@ -13,7 +12,7 @@ import { makeStyles } from '../../../hooks/use-theme';
 import { Card } from '../../ui/card';
 import type { Figure } from '../../ui/figure-row';
 import { Row } from '../../ui/row';
-import { Text } from '../../ui/text';
+import { fitted, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { CardSubject } from '../card/card-subject';
 import { CautionLine } from '../card/caution-line';
@@ -22,7 +21,6 @@ import { SaveIcon } from '../card/save-icon';
 
 function WindowCell({ figure, sorted }: { figure: Figure; sorted: boolean }) {
   const styles = useStyles();
-  const fitted = { align: 'center', maxFontSizeMultiplier: FONT_SCALE.fitted } as const;
   return (
     <View style={[styles.cell, sorted && styles.sorted]}>
       <Text variant={figure.quiet ? 'caption' : 'value'} color={figure.color} {...fitted}>
