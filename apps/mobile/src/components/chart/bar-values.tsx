@@ -74,7 +74,7 @@ export function BarValues({ sample: { bars, market }, columns, scale, mark }: Pr
   const { words } = useChartWords();
   const labels = bars.map(({ value }) => {
     const text = words.value(market, value);
-    const fit = (columns.bar - 1.5) / (text.length * DIGIT.width);
+    const fit = (columns.bar * 0.86) / (text.length * DIGIT.width);
     return { value, text, fit, turned: fit < SIZE.least };
   });
   const level = Math.min(

@@ -2,6 +2,7 @@ import type { GameSide } from '@overline/core/api/games';
 import { teamById } from '@overline/core/teams/teams';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { FONT_SCALE } from '../../constants/typography';
 import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
@@ -35,7 +36,12 @@ function Key({ teamId, games, striped }: { teamId: string; games?: number; strip
   return (
     <Row gap={6} style={[styles.key, !striped && styles.mirrored]}>
       <TeamBar teamId={teamId} width={SWATCH} striped={striped} />
-      <Text variant="caption" color="muted" style={styles.key}>
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={FONT_SCALE.fitted}
+        style={styles.key}
+      >
         {format.dotted(teamById(teamId).abbr, sample)}
       </Text>
     </Row>

@@ -4,6 +4,7 @@ import { PALETTES } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
 import { useGameWords, type TeamSide } from '../../hooks/games/use-game-words';
+import { useColumn } from '../../hooks/use-column';
 import { useFormat } from '../../hooks/use-format';
 import { Row } from '../ui/row';
 import { TeamHeader } from '../ui/team-header';
@@ -17,13 +18,15 @@ const onTeam = {
 
 function Half({ team, record, score }: TeamSide) {
   const format = useFormat();
+  // On the smallest phones a long nickname would break the record in two.
+  const name = useColumn().narrow ? score !== null && team.abbr : team.nickname;
   return (
     <View style={styles.half}>
       <Text variant={score === null ? 'brand' : 'display'} {...onTeam}>
         {score ?? team.abbr}
       </Text>
       <Text variant="caption" {...onTeam}>
-        {format.dotted(team.nickname, record)}
+        {format.dotted(name, record)}
       </Text>
     </View>
   );

@@ -47,6 +47,7 @@ export function GameLines({ game, sides }: { game: Matchup; sides: readonly Game
             value: status,
             label: `${format.weekday(game.day)} ${format.day(game.day)}`,
             color: STATE_COLORS[state],
+            quiet: state === 'awaiting',
           },
           figure(t('markets.spread.short'), spread),
           figure(t('markets.total.short'), game.total === null ? null : format.line(game.total)),

@@ -1,7 +1,9 @@
 import type { TrendCard as Trend } from '@overline/core/api/trends';
 import type { Market } from '@overline/core/markets';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { FONT_SCALE } from '../../constants/typography';
 import { resultText } from '../../format/results';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../hooks/use-t';
@@ -10,6 +12,10 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 const VERDICT_COLORS = { hit: 'green', miss: 'red', push: 'muted' } as const;
+
+function Cell(props: ComponentProps<typeof Text>) {
+  return <Text maxFontSizeMultiplier={FONT_SCALE.fitted} {...props} />;
+}
 
 interface RowProps {
   game: Trend['games'][number];
@@ -24,25 +30,25 @@ function GameRow({ game, market, onPress }: RowProps) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.wide}>
-        <Text variant="control">{format.opponent(game)}</Text>
-        <Text variant="small" color="muted">
+        <Cell variant="control">{format.opponent(game)}</Cell>
+        <Cell variant="small" color="muted">
           {format.day(game.day)}
-        </Text>
+        </Cell>
       </View>
-      <Text style={styles.wide}>{resultText(t, game)}</Text>
+      <Cell style={styles.wide}>{resultText(t, game)}</Cell>
       {market !== 'moneyline' && (
-        <Text align="right" style={styles.narrow}>
+        <Cell align="right" style={styles.narrow}>
           {market === 'spread' ? format.spread(game.line) : format.line(game.line)}
-        </Text>
+        </Cell>
       )}
-      <Text
+      <Cell
         variant="control"
         color={VERDICT_COLORS[game.verdict]}
         align="right"
         style={styles.wide}
       >
         {t(`verdicts.${game.verdict}`)}
-      </Text>
+      </Cell>
     </Touchable>
   );
 }
@@ -55,16 +61,16 @@ export function TrendGames({ trend, onOpen }: { trend: Trend; onOpen: (gameId: s
   return (
     <View>
       <View style={styles.row}>
-        <Text {...heading}>{t('trends.columns.game')}</Text>
-        <Text {...heading}>{t('trends.columns.score')}</Text>
+        <Cell {...heading}>{t('trends.columns.game')}</Cell>
+        <Cell {...heading}>{t('trends.columns.score')}</Cell>
         {trend.market !== 'moneyline' && (
-          <Text {...heading} align="right" style={styles.narrow}>
+          <Cell {...heading} align="right" style={styles.narrow}>
             {t('common.line')}
-          </Text>
+          </Cell>
         )}
-        <Text {...heading} align="right">
+        <Cell {...heading} align="right">
           {t('trends.columns.result')}
-        </Text>
+        </Cell>
       </View>
       {trend.games.map((game) => (
         <GameRow

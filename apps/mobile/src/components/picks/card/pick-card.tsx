@@ -4,7 +4,7 @@ import { windowValues, type SampleWindow } from '@overline/core/samples/sample';
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/layout';
-import { TYPE } from '../../../constants/typography';
+import { FONT_SCALE, TYPE } from '../../../constants/typography';
 import type { CardActions } from '../../../hooks/picks/use-card-actions';
 import { useColumn } from '../../../hooks/use-column';
 import { useFormat } from '../../../hooks/use-format';
@@ -42,7 +42,11 @@ function Claim({ pick, window }: Pick<Props, 'pick' | 'window'>) {
   return (
     <Row style={styles.claim}>
       <View style={styles.terms}>
-        <Text variant="terms" style={narrow && TYPE.figure}>
+        <Text
+          variant="terms"
+          maxFontSizeMultiplier={FONT_SCALE.fitted}
+          style={narrow && TYPE.figure}
+        >
           {format.terms(pick)}
         </Text>
         <Text variant="caption" color="muted">

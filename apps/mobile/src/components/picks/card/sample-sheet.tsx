@@ -2,7 +2,7 @@ import type { Prop } from '@overline/core/api/picks';
 import { mean } from '@overline/core/numbers';
 import { hitRate, hitShare } from '@overline/core/samples/hit-rate';
 import { WINDOWS, windowValues, type SampleWindow } from '@overline/core/samples/sample';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColumn } from '../../../hooks/use-column';
 import { useFormat } from '../../../hooks/use-format';
 import { useT } from '../../../hooks/use-t';
@@ -24,7 +24,8 @@ interface RowProps {
 function WindowRow({ card, window, selected, onPress }: RowProps) {
   const t = useT();
   const format = useFormat();
-  const { width } = useColumn();
+  // The chart gives up its room as the words beside it grow.
+  const width = (useColumn().width * 0.36) / useWindowDimensions().fontScale;
   const values = windowValues(card.history, window);
   const rate = hitRate(values, card);
   const { value, label, color, quiet } = cardFigures(card, t, format).hitRate(window);
@@ -42,7 +43,7 @@ function WindowRow({ card, window, selected, onPress }: RowProps) {
       right={
         <>
           {values.length > 0 && (
-            <SmallChart values={values} terms={card} width={width * 0.36} height={44} />
+            <SmallChart values={values} terms={card} width={width} height={44} />
           )}
           <View style={styles.rate}>
             <Text variant={quiet ? 'caption' : 'figure'} color={color}>
