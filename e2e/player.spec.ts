@@ -3,7 +3,7 @@ import { getPlayer, searchPlayers } from '@overline/core/api/players';
 import { shortName } from '@overline/core/names';
 import type { Locator, Page } from '@playwright/test';
 import { PrivateApi, type Api } from './support/api.ts';
-import { startSite } from './support/servers.ts';
+import { startSite, type Site } from './support/servers.ts';
 import { expect, expectAccessible, privateTest, test } from './support/test.ts';
 
 function chartOn(page: Page) {
@@ -47,35 +47,44 @@ async function topScorer(api: Api) {
   return { ...data, offer, main: offer.mainLine!, path: `/player/${data.player.id}` };
 }
 
-privateTest.describe('games of 30, 20 and 25 points', () => {
-  let site: Awaited<ReturnType<typeof startSite>>;
-  let path: string;
-  // One worker takes all of these, so they share one server.
-  privateTest.describe.configure({ mode: 'default' });
-  privateTest.use({ site: ({}, use) => use(site) });
-
-  privateTest.beforeAll(async () => {
-    site = await startSite();
-    const api = new PrivateApi(site.apiUrl);
-    await api.load(
-      `sport,date,away,home,away_score,home_score
+async function loadThreeGames(api: PrivateApi) {
+  await api.load(
+    `sport,date,away,home,away_score,home_score
        nba,2023-01-02,NYK,BOS,99,110
        nba,2023-01-04,BOS,MIA,101,104
        nba,2023-01-06,CHI,BOS,95,97`,
-      `sport,date,team,player,pts,minutes
+    `sport,date,team,player,pts,minutes
        nba,2023-01-02,BOS,Quill Zander,30,36
        nba,2023-01-04,BOS,Quill Zander,20,31
        nba,2023-01-06,BOS,Quill Zander,25,33`,
-    );
-    const { players } = await api.call(searchPlayers, {
-      query: { sport: 'nba', q: 'quill zander' },
-    });
-    path = `/player/${players[0].id}`;
+  );
+  const { players } = await api.call(searchPlayers, {
+    query: { sport: 'nba', q: 'quill zander' },
   });
-  privateTest.afterAll(() => site?.stop());
-  privateTest.beforeEach(({ open }) => open(path, { theme: 'light' }));
+  return `/player/${players[0].id}`;
+}
 
-  privateTest('acceptance 4: against 24.5 they are two green bars and a red', async ({ page }) => {
+const scorerTest = privateTest.extend<object, { scorer: { site: Site; path: string } }>({
+  scorer: [
+    async ({}, use) => {
+      const site = await startSite();
+      try {
+        await use({ site, path: await loadThreeGames(new PrivateApi(site.apiUrl)) });
+      } finally {
+        await site.stop();
+      }
+    },
+    { scope: 'worker' },
+  ],
+  site: ({ scorer }, use) => use(scorer.site),
+});
+
+scorerTest.describe('games of 30, 20 and 25 points', () => {
+  // One worker takes all of these, so they share one server.
+  scorerTest.describe.configure({ mode: 'default' });
+  scorerTest.beforeEach(({ open, scorer }) => open(scorer.path, { theme: 'light' }));
+
+  scorerTest('acceptance 4: against 24.5 they are two green bars and a red', async ({ page }) => {
     const { line, rate, drawn } = chartOn(page);
     await line.fill('24.5');
     await expect(rate).toHaveText('2/3 67%');
@@ -83,7 +92,7 @@ privateTest.describe('games of 30, 20 and 25 points', () => {
     expect(await drawn('below')).toEqual({ bars: 1, color: '#cc0000' });
   });
 
-  privateTest('acceptance 5: a game equal to the line is a push, left out', async ({ page }) => {
+  scorerTest('acceptance 5: a game equal to the line is a push, left out', async ({ page }) => {
     const { line, rate, bars } = chartOn(page);
     await line.fill('20');
     await expect(rate).toHaveText('2/2 100%');
@@ -92,7 +101,7 @@ privateTest.describe('games of 30, 20 and 25 points', () => {
     await expect(bars.nth(1)).toHaveAccessibleName(/@ MIA: 20, Push$/);
   });
 
-  privateTest('acceptance 6: the home filter charts only home games', async ({ page }) => {
+  scorerTest('acceptance 6: the home filter charts only home games', async ({ page }) => {
     const { tab, bars } = chartOn(page);
     await tab('Home').click();
     await expect(bars).toHaveCount(2);
@@ -100,7 +109,7 @@ privateTest.describe('games of 30, 20 and 25 points', () => {
     await expect(bars.last()).toHaveAccessibleName(/vs CHI: 25/);
   });
 
-  privateTest('a missing line and a missing stat each say so', async ({ page }) => {
+  scorerTest('a missing line and a missing stat each say so', async ({ page }) => {
     const { line, tab, rate } = chartOn(page);
     await expect(line).toHaveValue('25');
     await expect(page.getByText(/^Line unavailable/)).toBeVisible();
