@@ -1,7 +1,7 @@
 import { filteredGames } from '@overline/core/chart/filters';
 import type { SampledGame } from '@overline/core/samples/sample';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SPACE } from '../../constants/layout';
@@ -35,6 +35,10 @@ const Page = memo(function Page({ data, log, ...screen }: Props & { log: Sampled
   const t = useT();
   const animated = !useReducedMotion();
   const list = useRef<FlashListRef<SampledGame>>(null);
+  const showChart = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0, animated }),
+    [animated],
+  );
   return (
     <ListScreen
       {...screen}
@@ -46,10 +50,7 @@ const Page = memo(function Page({ data, log, ...screen }: Props & { log: Sampled
             {data.injury && <InjuryNote injury={data.injury} />}
             <ChartPanel />
           </View>
-          <Matchup
-            data={data}
-            onChart={() => list.current?.scrollToOffset({ offset: 0, animated })}
-          />
+          <Matchup data={data} onChart={showChart} />
           <OddsSections />
           <GameLogHeading />
         </View>
