@@ -1,5 +1,6 @@
 import { PLAN_IDS } from '@overline/core/accounts/plans';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { closedBilling } from '../src/services/billing';
 import { inAppPush } from '../src/services/push';
@@ -126,4 +127,12 @@ test('Settings leads to the system’s settings when notices are denied, and cal
   expect(screen.getByRole('switch')).not.toBeChecked();
   fireEvent.press(screen.getByText('Call 1-800-GAMBLER'));
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+1-800-426-2537');
+});
+
+test('a sheet closes when another screen opens, which it would cover', async () => {
+  await renderApp('/settings');
+  await press(/Theme/);
+  await screen.findByRole('radio', { name: 'Dark' });
+  act(() => router.navigate('/terms'));
+  await waitFor(() => expect(screen.queryAllByText('Dark', { hidden: true }).length).toBe(0));
 });

@@ -17,7 +17,7 @@ interface Props {
 export function DefenseHeading({ defense, averages }: Props) {
   const t = useT();
   const format = useFormat();
-  const position = t(`positions.${defense.position}.plural`);
+  const position = t(`positions.${defense.position}`);
   const average = format.average(defense.league.average);
   return (
     <View>

@@ -22,7 +22,7 @@ interface Props {
 function Summary({ row, defense: { stat, position, league } }: Props) {
   const t = useT();
   const format = useFormat();
-  const names = { stat: t(`markets.${stat}.long`), position: t(`positions.${position}.plural`) };
+  const names = { stat: t(`markets.${stat}.long`), position: t(`positions.${position}`) };
   return (
     <Card>
       <Text variant="title">{t('defense.summary', names)}</Text>

@@ -59,7 +59,7 @@ const DefenseRow = memo(function DefenseRow({ defense, position, market, side }:
       left={disc}
       title={t('player.allows', { team, amount })}
       caption={t(lastSeason ? 'player.lastSeason' : 'player.thisSeason', {
-        players: t(`positions.${position}.plural`),
+        players: t(`positions.${position}`),
       })}
       right={
         <Text

@@ -9,7 +9,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN, RADIUS, SPACE, TOUCH } from '../../constants/layout';
 import { useColumn } from '../../hooks/use-column';
 import { useT } from '../../hooks/use-t';
@@ -46,12 +46,44 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. The modal around it takes Android's Back, Escape and focus. */
-export function Sheet({ title, onClose, children }: Props) {
+function Panel({ title, onClose, children }: Props) {
   const styles = useStyles();
   const t = useT();
   const insets = useSafeAreaInsets();
   const { gutter } = useColumn();
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      animationConfigs={MOTION}
+      topInset={insets.top + TOUCH}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onClose={onClose}
+      style={{ marginHorizontal: gutter - PAGE_MARGIN }}
+    >
+      <BottomSheetScrollView stickyHeaderIndices={[0]}>
+        <View style={styles.header}>
+          <Row>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+        </View>
+        <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/** Open for as long as it is mounted. The modal around it takes Android's Back, Escape and focus. */
+export function Sheet({ title, onClose, children }: Props) {
   const navigation = useNavigation();
   useEffect(() => Keyboard.dismiss(), []);
   // A banner, a link or a refused save can open another screen, which the modal would cover.
@@ -65,33 +97,11 @@ export function Sheet({ title, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          animationConfigs={MOTION}
-          topInset={insets.top + TOUCH}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
-          style={{ marginHorizontal: gutter - PAGE_MARGIN }}
-        >
-          <BottomSheetScrollView stickyHeaderIndices={[0]}>
-            <View style={styles.header}>
-              <Row>
-                <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-              </Row>
-            </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <SafeAreaProvider>
+          <Panel title={title} onClose={onClose}>
+            {children}
+          </Panel>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

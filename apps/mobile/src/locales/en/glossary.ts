@@ -60,13 +60,13 @@ export const glossary = {
   sides: { over: 'Over', under: 'Under', yes: 'Yes' },
   terms: { over: 'Over %{line}', under: 'Under %{line}', anytime: 'Anytime TD', toWin: 'To win' },
   positions: {
-    QB: { name: 'Quarterback', plural: 'quarterbacks' },
-    RB: { name: 'Running back', plural: 'running backs' },
-    WR: { name: 'Wide receiver', plural: 'receivers' },
-    TE: { name: 'Tight end', plural: 'tight ends' },
-    G: { name: 'Guard', plural: 'guards' },
-    F: { name: 'Forward', plural: 'forwards' },
-    C: { name: 'Center', plural: 'centers' },
+    QB: 'quarterbacks',
+    RB: 'running backs',
+    WR: 'receivers',
+    TE: 'tight ends',
+    G: 'guards',
+    F: 'forwards',
+    C: 'centers',
   },
   windows: {
     l5: { long: 'Last 5', short: 'L5' },
@@ -74,7 +74,7 @@ export const glossary = {
     l20: { long: 'Last 20', short: 'L20' },
     season: { long: 'Season', short: 'Season' },
   },
-  venues: { home: 'Home', away: 'Away', neutral: 'Neutral site' },
+  venues: { neutral: 'Neutral site' },
   statuses: {
     active: { long: 'Active', short: 'ACTIVE' },
     Q: { long: 'Questionable', short: 'Q' },
@@ -82,7 +82,6 @@ export const glossary = {
     IR: { long: 'Injured reserve', short: 'IR' },
   },
   gameStates: {
-    scheduled: 'Scheduled',
     live: 'In play',
     awaiting: 'Awaiting result',
     final: 'Final',
@@ -94,7 +93,7 @@ export const glossary = {
     tie: { long: 'Tie', short: 'T' },
   },
   verdicts: { hit: 'Hit', miss: 'Miss', push: 'Push' },
-  pickStates: { pending: 'Pending', hit: 'Hit', miss: 'Miss', void: 'Void' },
+  pickStates: { hit: 'Hit', miss: 'Miss', void: 'Void' },
   voidReasons: {
     push: 'Push',
     did_not_play: 'Did not play',

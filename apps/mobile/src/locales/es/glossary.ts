@@ -74,13 +74,13 @@ export const glossary: Translation<typeof english> = {
   sides: { over: 'Más', under: 'Menos', yes: 'Sí' },
   terms: { over: 'Más de %{line}', under: 'Menos de %{line}', anytime: 'Anota TD', toWin: 'Gana' },
   positions: {
-    QB: { name: 'Mariscal de campo', plural: 'mariscales de campo' },
-    RB: { name: 'Corredor', plural: 'corredores' },
-    WR: { name: 'Receptor', plural: 'receptores' },
-    TE: { name: 'Ala cerrada', plural: 'alas cerradas' },
-    G: { name: 'Base o escolta', plural: 'bases y escoltas' },
-    F: { name: 'Alero', plural: 'aleros' },
-    C: { name: 'Pívot', plural: 'pívots' },
+    QB: 'mariscales de campo',
+    RB: 'corredores',
+    WR: 'receptores',
+    TE: 'alas cerradas',
+    G: 'bases y escoltas',
+    F: 'aleros',
+    C: 'pívots',
   },
   windows: {
     l5: { long: 'Últimos 5', short: 'U5' },
@@ -88,7 +88,7 @@ export const glossary: Translation<typeof english> = {
     l20: { long: 'Últimos 20', short: 'U20' },
     season: { long: 'Temporada', short: 'Temp.' },
   },
-  venues: { home: 'Local', away: 'Visitante', neutral: 'Sede neutral' },
+  venues: { neutral: 'Sede neutral' },
   statuses: {
     active: { long: 'Activo', short: 'ACTIVO' },
     Q: { long: 'En duda', short: 'DUDA' },
@@ -96,7 +96,6 @@ export const glossary: Translation<typeof english> = {
     IR: { long: 'Reserva de lesionados', short: 'IR' },
   },
   gameStates: {
-    scheduled: 'Programado',
     live: 'En juego',
     awaiting: 'Esperando resultado',
     final: 'Final',
@@ -108,7 +107,7 @@ export const glossary: Translation<typeof english> = {
     tie: { long: 'Empate', short: 'E' },
   },
   verdicts: { hit: 'Acierto', miss: 'Fallo', push: 'Empate' },
-  pickStates: { pending: 'Pendiente', hit: 'Acertada', miss: 'Fallada', void: 'Anulada' },
+  pickStates: { hit: 'Acertada', miss: 'Fallada', void: 'Anulada' },
   voidReasons: {
     push: 'Empate',
     did_not_play: 'No jugó',
