@@ -25,8 +25,8 @@ interface Props {
   footer: ReactNode;
 }
 
-/** Short, since each change of filter draws all the rows that are held ready again. */
-const DRAW_DISTANCE = 120;
+/** What phones use. The web's is twice that, and each filter draws every row held ready. */
+const DRAW_DISTANCE = 250;
 
 const renderGame = ({ item }: { item: SampledGame }) => <GameLogRow game={item} />;
 const gameKey = ({ entry }: SampledGame) => entry.gameId;
