@@ -61,6 +61,7 @@ test('a step moves the line with a tick, and Save offers the nearest line', asyn
 
   fireEvent.press(screen.getByText('No book offers 25 · Use 24.5 at −108'));
   expect(screen.getByTestId('hit-rate')).toHaveTextContent('2/3 67%');
+  await screen.findByLabelText('Jan 3 vs MIA: 25, Above the line, Hit');
 });
 
 test('once the game has started, lines from before it cannot be saved', async () => {
@@ -71,4 +72,5 @@ test('once the game has started, lines from before it cannot be saved', async ()
 
   fireEvent.press(screen.getByText('Show recent games'));
   expect(screen.getByTestId('hit-rate')).toHaveTextContent('1/2 50%');
+  await screen.findByLabelText('Jan 3 vs MIA: 25, Push');
 });

@@ -44,8 +44,10 @@ function useNextGame(game: GameRef | null, teamId: string | null) {
   const now = useNow();
   if (!game) return null;
   const state = shownState(game.state, Date.parse(game.startAt), now);
-  const when = state === 'scheduled' ? format.gameTime(game) : t(`gameStates.${state}`);
-  return `${format.matchup(game, teamId)} ${when}`;
+  const matchup = format.matchup(game, teamId);
+  return state === 'scheduled'
+    ? `${matchup} ${format.gameTime(game)}`
+    : format.dotted(matchup, t(`gameStates.${state}`));
 }
 
 export function PlayerHeader({ player, nextGame, favorite, onToggleFavorite }: Props) {

@@ -43,6 +43,7 @@ export const common = {
   offSeason: {
     title: 'The season is over',
     unscheduled: 'No games on the schedule yet',
+    check: 'Check again',
     switchTo: { nfl: 'Switch to football', nba: 'Switch to basketball' },
   },
   trouble: {

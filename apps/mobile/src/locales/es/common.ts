@@ -51,6 +51,7 @@ export const common: Translation<typeof english> = {
   offSeason: {
     title: 'La temporada terminó',
     unscheduled: 'Aún no hay calendario',
+    check: 'Actualizar',
     switchTo: { nfl: 'Ver fútbol americano', nba: 'Ver baloncesto' },
   },
   trouble: {
