@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { NOW, renderApp } from './support/render-app';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => undefined),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
+}));
+const tick = Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync;
 
 const player = {
   id: 'nba-ann',
@@ -55,7 +61,7 @@ test('a step moves the line with a tick, and Save offers the nearest line', asyn
   expect(screen.getByText(/break-even chance 52% · Odds updated 1:00 PM ET/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByLabelText('Raise the line'));
-  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(tick).toHaveBeenCalledTimes(1);
   expect(screen.getByTestId('hit-rate')).toHaveTextContent('1/2 50%');
   await screen.findByLabelText('Jan 3 vs MIA: 25, Push');
 
