@@ -1,6 +1,7 @@
+import { ChipWrap } from '@overline/mobile/src/components/ui/chip';
 import { Text } from '@overline/mobile/src/components/ui/text';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 export function PanelGroup({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -8,11 +9,7 @@ export function PanelGroup({ title, children }: { title: string; children: React
       <Text variant="label" color="muted">
         {title}
       </Text>
-      <View style={styles.controls}>{children}</View>
+      <ChipWrap>{children}</ChipWrap>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});

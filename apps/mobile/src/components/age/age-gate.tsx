@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/layout';
 import { useAgeGate } from '../../hooks/use-age-gate';
-import { useT } from '../../hooks/use-t';
+import { Disclaimer } from '../settings/disclaimer';
 import { ScrollScreen } from '../ui/scroll-screen';
-import { Text } from '../ui/text';
 import { BirthdayStep, BlockedStep, YearStep } from './age-steps';
 import { Welcome } from './welcome';
 
@@ -24,16 +23,13 @@ function CurrentStep() {
 }
 
 export function AgeGate() {
-  const t = useT();
   const { top } = useSafeAreaInsets();
   return (
     <ScrollScreen title={undefined} header={<View style={{ height: top }} />}>
       <View style={styles.page}>
         <Welcome />
         <CurrentStep />
-        <Text variant="caption" color="muted" align="center">
-          {t('common.disclaimer')}
-        </Text>
+        <Disclaimer />
       </View>
     </ScrollScreen>
   );

@@ -1,10 +1,9 @@
 import { NO_FILTERS } from '@overline/core/chart/filters';
 import { shortName } from '@overline/core/names';
 import { teamById } from '@overline/core/teams/teams';
-import { StyleSheet, View } from 'react-native';
 import { useChartParts, useChoose } from '../../hooks/chart/use-chart';
 import { useChartWords } from '../../hooks/chart/use-chart-words';
-import { Chip } from '../ui/chip';
+import { Chip, ChipWrap } from '../ui/chip';
 
 /** A chip for each filter that was set in a sheet or a link. A press removes it. */
 export function ActiveFilters() {
@@ -25,17 +24,13 @@ export function ActiveFilters() {
   }).flatMap(([name, label]) => (label ? { name, label } : []));
   if (!chips.length) return null;
   return (
-    <View style={styles.chips}>
+    <ChipWrap>
       {chips.map(({ name, label }) => (
         <Chip key={name} kind="clear" label={label} onPress={() => choose({ [name]: undefined })} />
       ))}
       {(chips.length > 1 || venue) && (
         <Chip label={t('chart.clearAll')} onPress={() => choose(NO_FILTERS)} />
       )}
-    </View>
+    </ChipWrap>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});

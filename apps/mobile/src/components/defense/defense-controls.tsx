@@ -1,16 +1,15 @@
 import { POSITIONS } from '@overline/core/sports';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Defense } from '../../hooks/defense/use-defense';
 import { useT } from '../../hooks/use-t';
-import { Chip } from '../ui/chip';
+import { Chip, ChipWrap } from '../ui/chip';
 import { OptionSheet } from '../ui/option-sheet';
 
 export function DefenseControls({ defense }: { defense: Defense }) {
   const t = useT();
   const [choosing, setChoosing] = useState(false);
   return (
-    <View style={styles.chips}>
+    <ChipWrap>
       {POSITIONS[defense.sport].map((position) => (
         <Chip
           key={position}
@@ -33,11 +32,6 @@ export function DefenseControls({ defense }: { defense: Defense }) {
           onClose={() => setChoosing(false)}
         />
       )}
-    </View>
+    </ChipWrap>
   );
 }
-
-// The chips wrap, since the stat's name says what every figure below means.
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});

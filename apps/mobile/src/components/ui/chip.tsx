@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PAGE_MARGIN, PILL_HEIGHT, RADIUS, SPACE } from '../../constants/layout';
 import { FONT_SCALE } from '../../constants/typography';
 import { useT } from '../../hooks/use-t';
@@ -72,6 +72,11 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
+/** Chips on as many lines as they need. */
+export function ChipWrap({ children }: { children: ReactNode }) {
+  return <View style={useStyles().wrap}>{children}</View>;
+}
+
 const useStyles = makeStyles((colors) => ({
   target: { borderRadius: RADIUS.pill },
   chip: {
@@ -84,5 +89,6 @@ const useStyles = makeStyles((colors) => ({
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   chips: { gap: 6, paddingHorizontal: PAGE_MARGIN },
 }));

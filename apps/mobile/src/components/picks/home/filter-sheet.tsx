@@ -1,11 +1,11 @@
 import type { RankedPick } from '@overline/core/api/picks';
 import { compareKeys, firstOfEach } from '@overline/core/collections';
 import { passesFilters, type PickFilters } from '@overline/core/picks/filters';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
 import { useT } from '../../../hooks/use-t';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
+import { Chip, ChipWrap } from '../../ui/chip';
 import { Segmented } from '../../ui/segmented';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -45,7 +45,7 @@ export function FilterSheet({ picks, filters, onChange, onClose }: Props) {
         <Text variant="label" color="muted">
           {t('picks.filters.game')}
         </Text>
-        <View style={styles.games}>
+        <ChipWrap>
           {[undefined, ...games].map((game) => (
             <Chip
               key={game?.id ?? 'all'}
@@ -54,7 +54,7 @@ export function FilterSheet({ picks, filters, onChange, onClose }: Props) {
               onPress={() => onChange({ gameId: game?.id })}
             />
           ))}
-        </View>
+        </ChipWrap>
       </View>
       <Button
         label={count ? t('picks.filters.show', { count }) : t('picks.noMatch.title')}
@@ -64,7 +64,3 @@ export function FilterSheet({ picks, filters, onChange, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  games: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});
