@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { firstOfEach } from '@overline/core/collections';
+import type { Schedule } from '@overline/core/league/schedule';
 import { SPORTS, type Sport } from '@overline/core/sports';
-import { easternDay, easternMoment } from '@overline/core/time';
+import { easternDay, easternMoment, MINUTE } from '@overline/core/time';
 import { ApiError } from '@overline/server/http/api-error';
 import { Loader } from '@overline/server/loads/loader';
 import { formatReport } from '@overline/server/loads/report';
@@ -32,6 +34,19 @@ export class Feed {
     if (report.files.every(({ failure }) => failure)) {
       throw new Error('No file under --data could be loaded.');
     }
+  }
+
+  /** Gives the operator's files a track record: a list just before each recent day's first game. */
+  async backFillFromSchedule({ sport, games, at }: Schedule, progress: Progress): Promise<void> {
+    const pastDays = oddsDays({ from: -Infinity, until: at }).slice(0, -1);
+    const openers = firstOfEach(games, ({ day }) => day).filter(({ day }) =>
+      pastDays.includes(day),
+    );
+    await this.runPicksAt(
+      sport,
+      openers.map(({ startAt }) => startAt - MINUTE),
+      progress,
+    );
   }
 
   async loadTexts(
@@ -70,9 +85,13 @@ export class Feed {
       .filter((day) => fixturesOn(this.data.seed, sport, day).length)
       .map((day) => easternMoment(day, '06:00'))
       .filter((moment) => within(span, moment));
-    for (const [index, moment] of mornings.entries()) {
+    await this.runPicksAt(sport, mornings, progress);
+  }
+
+  private async runPicksAt(sport: Sport, moments: number[], progress: Progress): Promise<void> {
+    for (const [index, moment] of moments.entries()) {
       await this.pickJob.run(sport, moment);
-      progress(`Making past ${SPORT_NAMES[sport]} picks`, (index + 1) / mornings.length);
+      progress(`Making past ${SPORT_NAMES[sport]} picks`, (index + 1) / moments.length);
     }
   }
 

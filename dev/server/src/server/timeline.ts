@@ -37,7 +37,12 @@ export class Timeline {
 
   async start(progress: Progress): Promise<void> {
     this.clock.offset = (await this.store.read()).clockOffset;
-    if (!this.isSample) await this.feed.loadOperatorFiles(progress);
+    if (!this.isSample) {
+      await this.feed.loadOperatorFiles(progress);
+      for (const sport of SPORTS) {
+        await this.feed.backFillFromSchedule(await this.schedule(sport), progress);
+      }
+    }
     await this.change(() => this.reach(this.clock.now(), progress));
     if (this.isSample && !this.clock.frozen) this.catchUpEachHour();
   }
