@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 function project(platform) {
   return {
     displayName: platform,
@@ -9,4 +11,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 120_000,
+};
