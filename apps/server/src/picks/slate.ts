@@ -1,29 +1,41 @@
+import { remember } from '@overline/core/collections';
 import type { League } from '@overline/core/league/league';
+import type { Schedule } from '@overline/core/league/schedule';
 import { candidatesOn, type Candidate } from '@overline/core/picks/candidates';
 import { rankPicks } from '@overline/core/picks/ranking';
 import { teamLog, type LogEntry } from '@overline/core/samples/log';
 import { eligibleGames, historyOf, WINDOW_SIZES } from '@overline/core/samples/sample';
 import { isTeamId } from '@overline/core/teams/teams';
+import type { Db } from '../database/database.ts';
 import { LOG_LIMIT, marketStats, readLogs } from '../league/read-logs.ts';
 import { readGameQuotes } from '../league/read-quotes.ts';
 import type { Snapshot } from '../league/snapshots.ts';
 
-/** Logs of players and teams that hold at least `depth` values in every market, where they can. */
+/** Players' logs that hold at least `depth` values in every market, where they can. */
+async function readDeepLogs(db: Db, schedule: Schedule, playerIds: string[], depth: number) {
+  const logs = await readLogs(db, schedule, playerIds, depth);
+  // A typed row may lack a stat, and that market's sample then reaches further back.
+  const stats = marketStats(schedule.sport);
+  const hasGap = (entry: LogEntry) => stats.some((stat) => entry.stats[stat] === undefined);
+  const gappy = playerIds.filter((id) => depth < LOG_LIMIT && logs.get(id)?.some(hasGap));
+  return new Map([...logs, ...(await readLogs(db, schedule, gappy))]);
+}
+
+/** Odds arrive far more often than results, and new odds change no log. */
+const keptLogs = new WeakMap<Schedule, Map<string, LogEntry[]>>();
+
 async function readSubjectLogs(
   { tx }: Snapshot,
   { schedule }: League,
   ids: string[],
   depth: number,
 ) {
-  const playerIds = ids.filter((id) => !isTeamId(id));
-  const logs = await readLogs(tx, schedule, playerIds, depth);
-  // A typed row may lack a stat, and that market's sample then reaches further back.
-  const stats = marketStats(schedule.sport);
-  const hasGap = (entry: LogEntry) => stats.some((stat) => entry.stats[stat] === undefined);
-  const gappy = playerIds.filter((id) => depth < LOG_LIMIT && logs.get(id)?.some(hasGap));
-  const whole = await readLogs(tx, schedule, gappy);
-  return (id: string) =>
-    isTeamId(id) ? teamLog(schedule, id, LOG_LIMIT) : (whole.get(id) ?? logs.get(id) ?? []);
+  const kept = remember(keptLogs, schedule, () => new Map<string, LogEntry[]>());
+  const keyOf = (id: string) => `${depth} ${id}`;
+  const unread = ids.filter((id) => !isTeamId(id) && !kept.has(keyOf(id)));
+  const logs = await readDeepLogs(tx, schedule, unread, depth);
+  for (const id of unread) kept.set(keyOf(id), logs.get(id) ?? []);
+  return (id: string) => kept.get(keyOf(id)) ?? teamLog(schedule, id, LOG_LIMIT);
 }
 
 /** Each side of every main line on the slate, with `depth` games of history. */
