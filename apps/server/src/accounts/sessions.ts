@@ -1,7 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { unlockedSports } from '@overline/core/accounts/plans';
+import { groupBy } from '@overline/core/collections';
 import { DAY } from '@overline/core/time';
+import DataLoader from 'dataloader';
 import { eq, or, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { entitlements, sessions } from '../database/schema/accounts.ts';
@@ -15,16 +17,25 @@ export class Sessions {
   private readonly lookUp;
 
   constructor(private readonly database: Database) {
-    this.lookUp = database.db
+    const query = database.db
       .select({
+        tokenHash: sessions.tokenHash,
         userId: sessions.userId,
         expiresAt: sessions.expiresAt,
         held: { plan: entitlements.plan, endsAt: entitlements.endsAt },
       })
       .from(sessions)
       .leftJoin(entitlements, eq(entitlements.userId, sessions.userId))
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-      .prepare('caller');
+      .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`)
+      .prepare('callers');
+    // Requests that arrive together share one query. Nothing is kept, so a sign-out counts at once.
+    this.lookUp = new DataLoader(
+      async (hashes: readonly string[]) => {
+        const found = groupBy(await query.execute({ hashes }), ({ tokenHash }) => tokenHash);
+        return hashes.map((tokenHash) => found.get(tokenHash) ?? []);
+      },
+      { cache: false, batchScheduleFn: (send) => setImmediate(send) },
+    );
   }
 
   /** Returns the new session's token, which is stored only as a hash. */
@@ -39,7 +50,7 @@ export class Sessions {
 
   async callerOf(token: string): Promise<Caller | null> {
     const tokenHash = hash('sha256', token);
-    const rows = await this.lookUp.execute({ tokenHash });
+    const rows = await this.lookUp.load(tokenHash);
     const [session] = rows;
     const now = Date.now();
     if (!session || session.expiresAt <= now) return null;
