@@ -95,10 +95,14 @@ export const POSITION_MARKETS: Record<Position, readonly Market[]> = {
   C: playerMarkets('nba'),
 };
 
+/** The markets of his position, or all of his sport's where that position has none of its own. */
+export function ownMarkets(sport: Sport, position: string | null): readonly Market[] {
+  return isPosition(sport, position) ? POSITION_MARKETS[position] : playerMarkets(sport);
+}
+
 /** All of a sport's player markets, those of his position first. */
 export function marketsFor(sport: Sport, position: string | null): Market[] {
-  const own = isPosition(sport, position) ? POSITION_MARKETS[position] : [];
-  return [...new Set([...own, ...playerMarkets(sport)])];
+  return [...new Set([...ownMarkets(sport, position), ...playerMarkets(sport)])];
 }
 
 /** What is being claimed about a value. */

@@ -1,5 +1,5 @@
 import type { Favorite } from '@overline/core/api/saved';
-import { MARKETS, marketsFor } from '@overline/core/markets';
+import { MARKETS, ownMarkets } from '@overline/core/markets';
 import { statValue, type LogEntry } from '@overline/core/samples/log';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ function LastGame({ player, game }: { player: Favorite['player']; game: LogEntry
   const styles = useStyles();
   const t = useT();
   const format = useFormat();
-  const figures = marketsFor(player.sport, player.position)
+  const figures = ownMarkets(player.sport, player.position)
     .filter((market) => MARKETS[market].parts.length === 1)
     .slice(0, STATS_SHOWN)
     .map((market) => ({
