@@ -193,6 +193,8 @@ test('acceptance 10: offline, Home shows the cached picks and when, and nothing 
 
   // A browser needs the network to load the app itself, so for a later launch only the API is cut.
   await context.route(/\/picks\?/, (route) => route.abort('internetdisconnected'));
+  // A page reads 1970 while Playwright installs its clock, and would stamp the cache with that.
+  await page.goto('about:blank');
   await context.setOffline(false);
   await page.clock.setSystemTime(Date.now() + HOUR);
   await page.goto('/');
